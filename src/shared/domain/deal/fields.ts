@@ -1,0 +1,121 @@
+import { AMOUNT, type FieldRule } from '../entry/rules';
+import { keysOf, mapValues } from '../objects';
+import type { DistanceUnit } from '../units';
+
+// Drafts, saved scenarios, CSV, links and sync all take their fields from these tables.
+
+export const DEAL_TYPES = ['loan', 'lease'] as const;
+export type DealType = (typeof DEAL_TYPES)[number];
+
+export const APR: FieldRule = { kind: 'percent', min: 0, max: 40 };
+const PERCENT: FieldRule = { kind: 'percent', min: 0, max: 100 };
+const YEARLY_DISTANCE: FieldRule = { kind: 'wholeDistance', min: 0, max: 1_000_000 };
+
+const commonNumbers = {
+  price: AMOUNT,
+  downPayment: AMOUNT,
+  tradeValue: AMOUNT,
+  amountOwed: AMOUNT,
+  rebates: AMOUNT,
+  dealerFees: AMOUNT,
+  taxRatePct: PERCENT,
+  aprPct: APR,
+  tradeTaxCreditLimit: AMOUNT,
+  signingFees: AMOUNT,
+};
+
+export const DEAL_NUMBERS = {
+  loan: {
+    ...commonNumbers,
+    termMonths: { kind: 'months', min: 1, max: 120 },
+    finalPayment: AMOUNT,
+  },
+  lease: {
+    ...commonNumbers,
+    termMonths: { kind: 'months', min: 12, max: 60 },
+    msrp: AMOUNT,
+    bankFee: AMOUNT,
+    moneyFactor: { kind: 'moneyFactor', min: 0, max: 0.0167 },
+    residualValue: AMOUNT,
+    residualPct: PERCENT,
+    annualMileage: YEARLY_DISTANCE,
+    expectedMileage: YEARLY_DISTANCE,
+    excessMileagePrice: { kind: 'distancePrice', min: 0, max: 100_000 },
+    securityDeposit: AMOUNT,
+    dispositionFee: AMOUNT,
+  },
+} satisfies Record<DealType, Record<string, FieldRule>>;
+
+const commonChoices = {
+  tradeTaxCredit: ['full', 'none', 'limited'],
+  rebateTax: ['deducted', 'taxed'],
+} as const;
+
+/** The first value of each choice is its default. */
+export const DEAL_CHOICES = {
+  loan: {
+    ...commonChoices,
+    loanTaxPaid: ['financed', 'upFront'],
+    frequency: ['monthly', 'biweekly'],
+  },
+  lease: {
+    ...commonChoices,
+    rateInput: ['mf', 'apr'],
+    residualInput: ['pct', 'amount'],
+    leaseTax: ['payment', 'total', 'price'],
+    priceTaxPaid: ['upFront', 'cap'],
+    capReductionTax: ['no', 'yes'],
+    bankFeePaid: ['cap', 'upFront'],
+  },
+} as const;
+
+export const ALL_NUMBERS = { ...DEAL_NUMBERS.lease, ...DEAL_NUMBERS.loan };
+export const ALL_CHOICES = { ...DEAL_CHOICES.lease, ...DEAL_CHOICES.loan };
+
+export type DealNumber = keyof typeof ALL_NUMBERS;
+export type DealChoice = keyof typeof ALL_CHOICES;
+export type DealChoices = { [Name in DealChoice]: (typeof ALL_CHOICES)[Name][number] };
+
+/**
+ * A deal with every field present: 0 or the default where nothing was entered. Distances are in
+ * kilometres and the excess price is for one kilometre; `distanceUnit` is the contract's own unit.
+ */
+export interface Deal extends Record<DealNumber, number>, DealChoices {
+  type: DealType;
+  currency: string;
+  distanceUnit: DistanceUnit;
+}
+
+/** A deal as entered or saved, with only the fields that were filled in. */
+export type DealInput = Pick<Deal, 'type'> & Partial<Deal>;
+
+const DEFAULTS = {
+  currency: 'USD',
+  distanceUnit: 'km',
+  ...mapValues(ALL_NUMBERS, () => 0),
+  ...mapValues(ALL_CHOICES, (values) => values[0]),
+} as Omit<Deal, 'type'>;
+
+/** Every field of a deal but its type. */
+export const DEAL_FIELDS = keysOf(DEFAULTS);
+
+export function withDefaults(input: DealInput): Deal {
+  const filled = mapValues(DEFAULTS, (fallback, name) => input[name] ?? fallback);
+  return { ...filled, type: input.type } as Deal;
+}
+
+/** The required fields that are still empty, in the order of the form. */
+export function missingFields(input: DealInput): DealNumber[] {
+  const byAmount = input.residualInput === 'amount';
+  const required: DealNumber[] =
+    input.type === 'loan'
+      ? ['price', 'aprPct', 'termMonths']
+      : [
+          ...(byAmount ? [] : (['msrp'] as const)),
+          'price',
+          'termMonths',
+          byAmount ? 'residualValue' : 'residualPct',
+          input.rateInput === 'apr' ? 'aprPct' : 'moneyFactor',
+        ];
+  return required.filter((name) => input[name] === undefined);
+}

@@ -1,0 +1,42 @@
+import DecimalBase, { type Numeric } from 'decimal.js-light';
+
+export type Decimal = DecimalBase;
+
+const Exact = DecimalBase.clone({ precision: 40, rounding: DecimalBase.ROUND_HALF_UP });
+
+export const dec = (value: Numeric): Decimal => new Exact(value);
+
+export const sum = (...values: Numeric[]): Decimal =>
+  values.reduce<Decimal>((total, value) => total.plus(value), dec(0));
+
+// From Unicode CLDR 49. It is fixed here, not asked of the device, so that a saved deal has the
+// same figures everywhere.
+const WITHOUT_CENTS = new Set(
+  'AFN ALL BIF CLP COP DJF GNF HUF IDR IQD IRR ISK JPY KMF KPW KRW LAK LBP MGA MMK PYG RWF SOS SYP UGX VND VUV XAF XOF XPF YER'.split(
+    ' ',
+  ),
+);
+
+export const currencyDecimals = (currency: string): 0 | 2 => (WITHOUT_CENTS.has(currency) ? 0 : 2);
+
+/** One cent, or one whole unit of a currency without cents. */
+export const smallestAmount = (currency: string): number => (currencyDecimals(currency) ? 0.01 : 1);
+
+// A repeating quotient such as APR ÷ 1200 can leave an exact half a hair short of it.
+const TRUSTED_DECIMALS = 20;
+
+/** Rounds half up, and never gives negative zero. */
+export const roundTo = (value: Numeric, decimals: number): number =>
+  dec(value).toDecimalPlaces(TRUSTED_DECIMALS).toDecimalPlaces(decimals).toNumber() + 0;
+
+export const roundMoney = (value: Numeric, currency: string): number =>
+  roundTo(value, currencyDecimals(currency));
+
+/** A payment is at least one cent. */
+export const roundPayment = (value: Numeric, currency: string): number =>
+  Math.max(roundMoney(value, currency), smallestAmount(currency));
+
+export const percentOf = (amount: Numeric, percent: Numeric): Decimal =>
+  dec(amount).times(percent).times(0.01);
+
+export const MAX_AMOUNT = 10_000_000;

@@ -1,0 +1,9 @@
+export const keysOf = <T extends object>(object: T) => Object.keys(object) as (keyof T & string)[];
+
+export function mapValues<T extends object, V>(
+  object: T,
+  map: (value: T[keyof T & string], key: keyof T & string) => V,
+): Record<keyof T, V> {
+  const entries = keysOf(object).map((key) => [key, map(object[key], key)]);
+  return Object.fromEntries(entries) as Record<keyof T, V>;
+}
