@@ -1,0 +1,191 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { XcodeProject } from '@bacons/xcode';
+import plist from '@expo/plist';
+import { AndroidConfig } from 'expo/config-plugins';
+
+const root = path.join(__dirname, '../..');
+let scratch;
+
+const run = (cwd, tool, ...args) =>
+  execFileSync(path.join(root, 'node_modules/.bin', tool), args, {
+    cwd,
+    encoding: 'utf8',
+    stdio: 'pipe',
+    env: {
+      ...process.env,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      APPLE_TEAM_ID: 'TEAM123456',
+    },
+  });
+
+const readPlist = (file) => plist.parse(readFileSync(path.join(scratch, file), 'utf8'));
+
+beforeAll(() => {
+  scratch = mkdtempSync(path.join(tmpdir(), 'tallylane-prebuild-'));
+  for (const name of ['app.config.ts', 'assets', 'package.json', 'plugins', 'targets/watch'])
+    cpSync(path.join(root, name), path.join(scratch, name), { recursive: true });
+  symlinkSync(path.join(root, 'node_modules'), path.join(scratch, 'node_modules'));
+  run(scratch, 'expo', 'prebuild', '--no-install');
+}, 180_000);
+
+afterAll(() => rmSync(scratch, { recursive: true }));
+
+function xcodeTarget(name) {
+  const project = XcodeProject.open(path.join(scratch, 'ios/Tallylane.xcodeproj/project.pbxproj'));
+  return project.rootObject.props.targets.find((target) => target.props.name === name);
+}
+
+const buildSettings = (name) => xcodeTarget(name).getDefaultConfiguration().props.buildSettings;
+
+describe('iOS', () => {
+  const info = () => readPlist('ios/Tallylane/Info.plist');
+
+  test('runs on iPhone and iPad, and opens tallylane links', () => {
+    expect(buildSettings('Tallylane')).toMatchObject({
+      PRODUCT_BUNDLE_IDENTIFIER: 'com.tallylane.app',
+      TARGETED_DEVICE_FAMILY: '1,2',
+    });
+    expect(info().CFBundleURLTypes[0].CFBundleURLSchemes).toContain('tallylane');
+  });
+
+  test('runs in the background only for location', () => {
+    expect(info().UIBackgroundModes).toEqual(['location']);
+  });
+
+  test('has exactly these permission texts, each in our own words', () => {
+    const texts = Object.entries(info()).filter(([key]) => key.endsWith('UsageDescription'));
+    const ours = expect.stringMatching(/^Tallylane /);
+
+    expect(Object.fromEntries(texts)).toEqual({
+      NSCameraUsageDescription: ours,
+      NSLocationAlwaysAndWhenInUseUsageDescription: ours,
+      NSLocationWhenInUseUsageDescription: ours,
+      NSMotionUsageDescription: ours,
+      NSPhotoLibraryUsageDescription: ours,
+    });
+    expect(readPlist('ios/Tallylane/Tallylane.entitlements')).toEqual({});
+  });
+
+  test('keeps saved deals in device backups', () => {
+    expect(info().RCTAsyncStorageExcludeFromBackup).toBe(false);
+  });
+
+  test('declares what sync sends, and no tracking', () => {
+    const privacy = readPlist('ios/Tallylane/PrivacyInfo.xcprivacy');
+
+    expect(privacy.NSPrivacyTracking).toBe(false);
+    expect(
+      privacy.NSPrivacyCollectedDataTypes.map((data) => data.NSPrivacyCollectedDataType),
+    ).toEqual([
+      'NSPrivacyCollectedDataTypeEmailAddress',
+      'NSPrivacyCollectedDataTypeOtherUserContent',
+      'NSPrivacyCollectedDataTypePhotosorVideos',
+    ]);
+  });
+});
+
+describe('the watch', () => {
+  test("is a watchOS app with the phone app's version and team", () => {
+    const phone = readPlist('ios/Tallylane/Info.plist');
+
+    expect(buildSettings('TallylaneWatch')).toMatchObject({
+      SDKROOT: 'watchos',
+      PRODUCT_BUNDLE_IDENTIFIER: 'com.tallylane.app.watchkitapp',
+      INFOPLIST_KEY_WKCompanionAppBundleIdentifier: 'com.tallylane.app',
+      INFOPLIST_KEY_CFBundleDisplayName: 'Tallylane',
+      MARKETING_VERSION: phone.CFBundleShortVersionString,
+      CURRENT_PROJECT_VERSION: Number(phone.CFBundleVersion),
+      DEVELOPMENT_TEAM: 'TEAM123456',
+    });
+  });
+
+  test('is built from its own folder alone, and embedded in the phone app', () => {
+    const folders = xcodeTarget('TallylaneWatch').props.fileSystemSynchronizedGroups;
+    const phases = xcodeTarget('Tallylane').props.buildPhases;
+    const embed = phases.find((phase) => phase.props.name === 'Embed Watch Content');
+
+    expect(folders.map((folder) => folder.props.path)).toEqual(['watch']);
+    expect(embed.props.files.map((file) => file.props.fileRef.props.path)).toEqual([
+      'TallylaneWatch.app',
+    ]);
+  });
+
+  test('needs no phone', () => {
+    const info = readPlist(path.join('ios', buildSettings('TallylaneWatch').INFOPLIST_FILE));
+
+    expect(info.WKRunsIndependentlyOfCompanionApp).toBe(true);
+  });
+
+  test('has an icon', () => {
+    const iconSet = path.join(scratch, 'targets/watch/Assets.xcassets/AppIcon.appiconset');
+    const [icon] = require(path.join(iconSet, 'Contents.json')).images;
+
+    expect(icon.platform).toBe('watchos');
+    expect(existsSync(path.join(iconSet, icon.filename))).toBe(true);
+  });
+});
+
+describe('Android', () => {
+  const { readAndroidManifestAsync } = AndroidConfig.Manifest;
+  const manifestIn = (folder) => path.join(folder, 'src/main/AndroidManifest.xml');
+  const nameOf = (element) => element.$['android:name'].replace('android.permission.', '');
+  let app;
+  let libraries;
+
+  function linkedLibraryFolders() {
+    const ask = (command) =>
+      JSON.parse(run(root, 'expo-modules-autolinking', command, '--platform', 'android', '--json'));
+    const expoModules = ask('resolve').modules.flatMap((module) => module.projects ?? []);
+    const others = Object.values(ask('react-native-config').dependencies);
+    return [...expoModules, ...others.map((library) => library.platforms.android)].map(
+      (project) => project.sourceDir,
+    );
+  }
+
+  beforeAll(async () => {
+    app = await readAndroidManifestAsync(manifestIn(path.join(scratch, 'android/app')));
+    const files = linkedLibraryFolders().map(manifestIn).filter(existsSync);
+    libraries = await Promise.all(files.map((file) => readAndroidManifestAsync(file)));
+  });
+
+  test("has exactly these permissions once the libraries' manifests are merged in", () => {
+    const declared = [app, ...libraries].flatMap(
+      ({ manifest }) => manifest['uses-permission'] ?? [],
+    );
+    const removed = declared.filter((element) => element.$['tools:node'] === 'remove').map(nameOf);
+    const merged = new Set(declared.map(nameOf).filter((name) => !removed.includes(name)));
+
+    expect([...merged].sort()).toEqual([
+      'ACCESS_BACKGROUND_LOCATION',
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'ACCESS_NETWORK_STATE',
+      'CAMERA',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_LOCATION',
+      'INTERNET',
+      'RECEIVE_BOOT_COMPLETED',
+      // The image picker won't open the camera without it on Android 9 and older.
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
+  });
+
+  test('has one foreground service, for location', () => {
+    const types = [app, ...libraries]
+      .flatMap(({ manifest }) => manifest.application?.[0].service ?? [])
+      .flatMap((service) => service.$['android:foregroundServiceType'] ?? []);
+
+    expect(types).toEqual(['location']);
+  });
+
+  test('has our id, and opens tallylane links', async () => {
+    expect(await AndroidConfig.Package.getApplicationIdAsync(scratch)).toBe('com.tallylane.app');
+    expect(AndroidConfig.Scheme.getSchemesFromManifest(app)).toEqual(['tallylane']);
+  });
+});
