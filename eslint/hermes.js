@@ -1,12 +1,70 @@
-const missingIntl = ['PluralRules', 'DisplayNames', 'RelativeTimeFormat', 'ListFormat', 'Locale'];
+const message = 'Hermes, the engine on phones, lacks it.';
+
+const missingStatics = {
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+};
+
+const missingMethods = ['formatRange', 'formatRangeToParts', 'formatToParts', 'toSorted'];
+
+// Expo and React Native add URL, TextDecoder, structuredClone and fetch, but none of these.
+const missingGlobals = [
+  'Buffer',
+  'CompressionStream',
+  'crypto',
+  'DecompressionStream',
+  'document',
+  'indexedDB',
+  'localStorage',
+  'sessionStorage',
+  'WebAssembly',
+  'Worker',
+];
+
+const unevenNumberOptions = [
+  'Property[key.name=/^(signDisplay|compactDisplay|trailingZeroDisplay)$/]',
+  'Property[key.name=/^rounding(Mode|Increment|Priority)$/]',
+  'Property[key.name="notation"] Literal[value=/^(compact|engineering)$/]',
+  'Property[key.name="style"] Literal[value="unit"]',
+];
 
 /** Node and Chromium have these, so only a phone would show that Hermes doesn't. */
 module.exports = {
   files: ['index.tsx', '{app,src}/**/*.{ts,tsx}'],
+  ignores: ['**/*.web.{ts,tsx}'],
   rules: {
     'no-restricted-properties': [
       'error',
-      ...missingIntl.map((property) => ({ object: 'Intl', property, message: 'Hermes lacks it.' })),
+      ...Object.entries(missingStatics).flatMap(([object, properties]) =>
+        properties.map((property) => ({ object, property, message })),
+      ),
+      ...missingMethods.map((property) => ({ property, message })),
+    ],
+    'no-restricted-globals': [
+      'error',
+      { globals: missingGlobals.map((name) => ({ name, message })), checkGlobalObject: true },
+    ],
+    'no-restricted-syntax': [
+      'error',
+      ...unevenNumberOptions.map((selector) => ({
+        selector,
+        message: "Hermes doesn't honour this number format option on every phone.",
+      })),
+      {
+        selector: 'NewExpression[callee.name="TextDecoder"] > Literal[value!=/^utf-?8$/i]',
+        message: "Expo's TextDecoder for Hermes reads only UTF-8.",
+      },
     ],
   },
 };
