@@ -1,0 +1,54 @@
+import { z } from 'zod/v3';
+
+import { type ScenarioRecord, scenarioRecordSchema } from '../scenario/scenario';
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.string().email('Must be an email address'));
+
+/** People type or paste a code in groups. */
+const codeSchema = z
+  .string()
+  .max(64)
+  .transform((code) => code.normalize('NFKC').replace(/[\s-]/g, ''));
+
+export const idSchema = z.string().uuid().toLowerCase();
+
+export const codeRequestSchema = z.object({ email: emailSchema });
+export const tokenRequestSchema = z.object({ email: emailSchema, code: codeSchema });
+export const photoAddressSchema = z.object({ id: idSchema, scenarioId: idSchema });
+export type PhotoAddress = z.infer<typeof photoAddressSchema>;
+
+export interface SyncRequest {
+  /** `null` at first, then the cursor of the last reply. */
+  cursor: string | null;
+  changes: ScenarioRecord[];
+}
+
+export const sessionSchema = z.object({ token: z.string().min(1), accountId: z.string().min(1) });
+export type Session = z.infer<typeof sessionSchema>;
+
+const rejectionSchema = z.object({
+  /** As it was sent, or `null` when the change had none. */
+  id: z.string().nullable(),
+  reason: z
+    .enum(['future_stamp', 'invalid_record', 'too_large', 'account_full'])
+    .catch('invalid_record'),
+  message: z.string(),
+});
+export type Rejection = z.infer<typeof rejectionSchema>;
+
+export const syncReplySchema = z.object({
+  cursor: z.string(),
+  more: z.boolean(),
+  records: z.array(scenarioRecordSchema),
+  rejected: z.array(rejectionSchema),
+  serverTime: z.string().datetime(),
+});
+export type SyncReply = z.infer<typeof syncReplySchema>;
+
+export const uploadReplySchema = z.object({ remoteId: z.string() });
+export const errorReplySchema = z.object({ error: z.string(), message: z.string() });
