@@ -1,0 +1,4 @@
+export interface Mailer {
+  /** Resolves once the message is handed over, and fails with a `Refusal`. */
+  sendSignInCode(email: string, code: string): Promise<void>;
+}

@@ -1,0 +1,33 @@
+import type { FastifyInstance } from 'fastify';
+
+import { sweepCodes } from './auth/codes';
+import { sweepTokens } from './auth/tokens';
+import type { Context } from './context';
+import { sweepPhotos } from './photos/photos';
+import { sweepTombstones } from './sync/records';
+
+const SWEEP_EVERY_MS = 60 * 60_000;
+
+/** Tombstones let go of their photos before photos are swept. */
+const STEPS = [sweepCodes, sweepTokens, sweepTombstones, sweepPhotos];
+
+/** Erases what has expired, at start and then hourly. Any number of instances may do so at once. */
+export function scheduleSweeps(app: FastifyInstance, { database, now }: Context) {
+  let timer: ReturnType<typeof setInterval> | undefined;
+  let running: Promise<void> | undefined;
+
+  async function sweep() {
+    for (const step of STEPS) {
+      await step(database.queries, now()).catch((err) => app.log.error({ err }, 'sweep failed'));
+    }
+  }
+
+  app.addHook('onListen', async () => {
+    running = sweep();
+    timer = setInterval(() => (running = sweep()), SWEEP_EVERY_MS);
+  });
+  app.addHook('preClose', async () => {
+    clearInterval(timer);
+    await running;
+  });
+}
