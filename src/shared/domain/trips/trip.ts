@@ -1,0 +1,29 @@
+import { z } from 'zod/v3';
+
+import type { FieldRule } from '../entry/rules';
+
+/** The form gives kilometres. */
+export const TRIP_NUMBERS = {
+  distance: { kind: 'distance', min: 0, max: 100_000 },
+} satisfies Record<string, FieldRule>;
+
+const stamp = z.string().datetime({ offset: true });
+const metres = z.number().nonnegative().finite();
+
+/** A trip's summary. Its points are stored apart, so that lists never load them. */
+export const tripSchema = z.object({
+  id: z.string().min(1),
+  name: z.string().optional(),
+  state: z.enum(['recording', 'done']),
+  startedAt: stamp,
+  endedAt: stamp.optional(),
+  /** As recorded. A correction leaves it alone, and so can be undone. */
+  distanceM: metres,
+  correctedDistanceM: metres.optional(),
+  /** Part of the way wasn't recorded, and isn't in `distanceM`. */
+  hasGap: z.boolean(),
+});
+
+export type Trip = z.infer<typeof tripSchema>;
+
+export const tripDistanceM = (trip: Trip): number => trip.correctedDistanceM ?? trip.distanceM;
