@@ -70,16 +70,31 @@ function monthlyLines(cap: number, residual: number, deal: Deal): MonthlyLines {
   return { depreciationFee, rentCharge, preTaxPayment, tax, payment, totalRent };
 }
 
-function taxAtSigning(deal: Deal, preTaxPayment: number): Decimal {
+/** Unrounded. Checking a quote can take the reduction below 0, which earns no tax back. */
+export function taxAtSigning(deal: Deal, preTaxPayment: number): Decimal {
   if (deal.leaseTax === 'price') return dec(deal.priceTaxPaid === 'cap' ? 0 : taxOnPrice(deal).tax);
   if (deal.leaseTax === 'total') {
     const payments = dec(preTaxPayment).times(deal.termMonths);
-    return percentOf(payments.plus(deal.downPayment), deal.taxRatePct);
+    return percentOf(payments.plus(Math.max(0, deal.downPayment)), deal.taxRatePct);
   }
   if (deal.capReductionTax === 'no') return dec(0);
   const rebates = deal.rebateTax === 'taxed' ? deal.rebates : 0;
-  return percentOf(sum(deal.downPayment, rebates), deal.taxRatePct);
+  return percentOf(sum(Math.max(deal.downPayment, -rebates), rebates), deal.taxRatePct);
 }
+
+const bankFeeUpFront = (deal: Deal): number => (deal.bankFeePaid === 'upFront' ? deal.bankFee : 0);
+
+export const signingItems = (
+  deal: Deal,
+  month: Pick<MonthlyLines, 'payment' | 'preTaxPayment'>,
+): SigningItems => ({
+  downPayment: deal.downPayment,
+  firstPayment: month.payment,
+  tax: roundMoney(taxAtSigning(deal, month.preTaxPayment), deal.currency),
+  bankFee: bankFeeUpFront(deal),
+  signingFees: deal.signingFees,
+  securityDeposit: deal.securityDeposit,
+});
 
 export function calculateLease(deal: Deal): LeaseResult | LeaseProblem {
   const round = (value: Decimal) => roundMoney(value, deal.currency);
@@ -87,9 +102,8 @@ export function calculateLease(deal: Deal): LeaseResult | LeaseProblem {
   const residual = residualOf(deal);
   const taxInCap =
     deal.leaseTax === 'price' && deal.priceTaxPaid === 'cap' ? taxOnPrice(deal).tax : 0;
-  const bankFeeUpFront = deal.bankFeePaid === 'upFront' ? deal.bankFee : 0;
   const grossCapCost = round(
-    sum(deal.price, deal.dealerFees, deal.bankFee, -bankFeeUpFront, taxInCap),
+    sum(deal.price, deal.dealerFees, deal.bankFee, -bankFeeUpFront(deal), taxInCap),
   );
   const adjustedCapCost = round(sum(grossCapCost, -deal.downPayment, -equity, -deal.rebates));
   if (residual >= adjustedCapCost) return { problem: 'residualTooHigh', residual, adjustedCapCost };
@@ -98,14 +112,7 @@ export function calculateLease(deal: Deal): LeaseResult | LeaseProblem {
   const unreduced = deal.downPayment
     ? monthlyLines(round(sum(adjustedCapCost, deal.downPayment)), residual, deal)
     : month;
-  const signing: SigningItems = {
-    downPayment: deal.downPayment,
-    firstPayment: month.payment,
-    tax: round(taxAtSigning(deal, month.preTaxPayment)),
-    bankFee: bankFeeUpFront,
-    signingFees: deal.signingFees,
-    securityDeposit: deal.securityDeposit,
-  };
+  const signing = signingItems(deal, month);
   const upFront = round(sum(...Object.values(signing)));
   const excess = excessMileageCharge(deal);
   const laterPayments = dec(month.payment).times(deal.termMonths - 1);
@@ -127,6 +134,7 @@ export function calculateLease(deal: Deal): LeaseResult | LeaseProblem {
       sum(upFront, -deal.securityDeposit, equity, laterPayments, deal.dispositionFee, excess),
     ),
     capReductionSaving: round(sum(unreduced.payment, -month.payment)),
-    capReductionRentSaving: round(sum(unreduced.totalRent, -month.totalRent)),
+    // The rent line's odd cent can outweigh what a small reduction saves.
+    capReductionRentSaving: Math.max(0, round(sum(unreduced.totalRent, -month.totalRent))),
   };
 }

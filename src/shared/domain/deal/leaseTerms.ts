@@ -19,6 +19,12 @@ export const aprOf = (deal: Deal): number =>
     ? moneyFactorToApr(deal.moneyFactor)
     : deal.aprPct;
 
+export const withApr = (deal: Deal, aprPct: number): Deal => ({
+  ...deal,
+  rateInput: 'apr',
+  aprPct,
+});
+
 export const residualOf = (deal: Deal): number =>
   roundMoney(
     deal.residualInput === 'pct' ? percentOf(deal.msrp, deal.residualPct) : deal.residualValue,

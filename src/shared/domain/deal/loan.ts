@@ -21,7 +21,8 @@ export interface LoanResult {
 export type LoanProblem =
   { problem: 'nothingToFinance' } | { problem: 'finalPaymentTooHigh'; amountFinanced: number };
 
-export const paymentsPerYear = (deal: Deal): number => (deal.frequency === 'biweekly' ? 26 : 12);
+export const paymentsPerYear = (deal: Deal): number =>
+  deal.type === 'loan' && deal.frequency === 'biweekly' ? 26 : 12;
 
 export const paymentCountOf = (deal: Deal): number =>
   Math.round((deal.termMonths * paymentsPerYear(deal)) / 12);
@@ -29,16 +30,20 @@ export const paymentCountOf = (deal: Deal): number =>
 export const periodRate = (deal: Deal): Decimal =>
   dec(deal.aprPct).div(100 * paymentsPerYear(deal));
 
+// A link or a solver can bring a rate so small that 1 + r rounds to 1, which would divide by zero.
+const NEGLIGIBLE_APR = 1e-15;
+
 /** The level payment, unrounded, that brings the principal down to the final payment. */
 export function levelPayment(principal: number, deal: Deal): Decimal {
   const count = paymentCountOf(deal);
-  if (deal.aprPct === 0) return sum(principal, -deal.finalPayment).div(count);
+  if (deal.aprPct < NEGLIGIBLE_APR) return sum(principal, -deal.finalPayment).div(count);
   const rate = periodRate(deal);
   const growth = rate.plus(1).pow(count);
   return growth.times(principal).minus(deal.finalPayment).times(rate).div(growth.minus(1));
 }
 
-export function calculateLoan(deal: Deal): LoanResult | LoanProblem {
+/** What is borrowed and what is paid on the day. Neither depends on the rate or the term. */
+export function loanAmounts(deal: Deal) {
   const round = (value: Decimal) => roundMoney(value, deal.currency);
   const equity = tradeEquity(deal);
   const { taxableBase, tax } = taxOnPrice(deal);
@@ -46,6 +51,13 @@ export function calculateLoan(deal: Deal): LoanResult | LoanProblem {
   const amountFinanced = round(
     sum(deal.price, deal.dealerFees, tax, -taxUpFront, -deal.downPayment, -equity, -deal.rebates),
   );
+  const upFront = round(sum(deal.downPayment, taxUpFront, deal.signingFees));
+  return { equity, taxableBase, tax, amountFinanced, upFront };
+}
+
+export function calculateLoan(deal: Deal): LoanResult | LoanProblem {
+  const round = (value: Decimal) => roundMoney(value, deal.currency);
+  const { equity, taxableBase, tax, amountFinanced, upFront } = loanAmounts(deal);
   if (amountFinanced <= 0) return { problem: 'nothingToFinance' };
   if (deal.finalPayment >= amountFinanced)
     return { problem: 'finalPaymentTooHigh', amountFinanced };
@@ -54,7 +66,6 @@ export function calculateLoan(deal: Deal): LoanResult | LoanProblem {
   const payment = roundPayment(levelPayment(amountFinanced, deal), deal.currency);
   const overpaid = round(sum(dec(payment).times(paymentCount), deal.finalPayment, -amountFinanced));
   const totalInterest = deal.aprPct === 0 ? 0 : Math.max(0, overpaid);
-  const upFront = round(sum(deal.downPayment, taxUpFront, deal.signingFees));
 
   return {
     type: 'loan',
