@@ -1,0 +1,56 @@
+import { calculateDeal, type DealProblem, type PricedDeal } from '../deal/evaluate';
+import { type DealInput, type DealNumber, missingFields, withDefaults } from '../deal/fields';
+import { AMOUNT, type FieldRule } from '../entry/rules';
+import { MAX_AMOUNT } from '../money';
+
+export const AFFORD_RULES = { budget: AMOUNT } satisfies Record<string, FieldRule>;
+
+export type Affordable =
+  /**
+   * `atLimit`: the budget covers the highest price that can be entered. With `msrpFollowsPrice`,
+   * whoever uses the price must set the MSRP to it too.
+   */
+  | ({ status: 'found' | 'atLimit'; price: number; msrpFollowsPrice: boolean } & PricedDeal)
+  | { status: 'incomplete'; missing: DealNumber[] }
+  /** Even the lowest price that makes a deal has a payment above the budget. */
+  | { status: 'noPriceFits'; lowestPayment: number }
+  /** No price makes a deal, whatever the budget. The problem is the one at the highest price. */
+  | ({ status: 'impossible' } & DealProblem);
+
+/** The highest whole price whose payment (monthly, or every two weeks) is within the budget. */
+export function affordablePrice(input: DealInput, budget: number): Affordable {
+  const empty = missingFields(input);
+  const missing = empty.filter((name) => name !== 'price' && name !== 'msrp');
+  if (missing.length > 0) return { status: 'incomplete', missing };
+
+  const msrpFollowsPrice = empty.includes('msrp');
+  const entered = withDefaults(input);
+  const dealAt = (price: number) => ({
+    ...entered,
+    price,
+    msrp: msrpFollowsPrice ? price : entered.msrp,
+  });
+
+  // Every problem means that the price is too low, and above those the payment never falls.
+  let price = 0;
+  let tooDear = MAX_AMOUNT + 1;
+  let lowestPayment: number | undefined;
+  while (tooDear - price > 1) {
+    const middle = Math.floor((price + tooDear) / 2);
+    const outcome = calculateDeal(dealAt(middle));
+    if ('problem' in outcome || outcome.payment <= budget) {
+      price = middle;
+    } else {
+      tooDear = middle;
+      lowestPayment = outcome.payment;
+    }
+  }
+
+  const deal = dealAt(price);
+  const result = calculateDeal(deal);
+  if (lowestPayment !== undefined && (price === 0 || 'problem' in result))
+    return { status: 'noPriceFits', lowestPayment };
+  if ('problem' in result) return { status: 'impossible', ...result };
+  const status = price === MAX_AMOUNT ? 'atLimit' : 'found';
+  return { status, price, msrpFollowsPrice, deal, result };
+}
