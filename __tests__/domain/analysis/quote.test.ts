@@ -1,0 +1,148 @@
+import { checkQuote } from '@/shared/domain/analysis/quote/checkQuote';
+
+import { lease, PLAIN_LEASE, PLAIN_LOAN } from '../../support/pricedDeals';
+
+describe('totals from the term alone', () => {
+  test.each([
+    [{ type: 'lease' }, { payment: 199, dueAtSigning: 1999 }, 8964, 249],
+    [{ type: 'lease' }, { payment: 199 }, 7164, 199],
+    [{ type: 'lease' }, { payment: 199, dueAtSigning: 0 }, 7164, 199],
+    [{ type: 'lease', securityDeposit: 360 }, { payment: 199, dueAtSigning: 1999 }, 8604, 239],
+    [{ type: 'loan' }, { payment: 500, dueAtSigning: 3600 }, 21_600, 600],
+    [{ type: 'loan', downPayment: 3600 }, { payment: 500 }, 21_600, 600],
+    [{ type: 'loan', frequency: 'biweekly' }, { payment: 300 }, 23_400, 650],
+  ])('%j quoted at %j', (input, quote, total, trueMonthlyCost) => {
+    expect(checkQuote({ ...input, termMonths: 36 }, quote)).toMatchObject({
+      status: 'incomplete',
+      totals: { total, trueMonthlyCost },
+    });
+  });
+
+  test('there are none without it', () => {
+    expect(checkQuote({ ...PLAIN_LOAN, termMonths: undefined }, { payment: 500 })).toMatchObject({
+      status: 'incomplete',
+      missing: ['termMonths'],
+      totals: undefined,
+    });
+  });
+});
+
+describe('a whole deal', () => {
+  test.each([
+    [483.32, 'matches'],
+    [483.34, 'matches'],
+    [483.3, 'matches'],
+    [483, 'matches'],
+    [483.35, 'higher'],
+    [484, 'higher'],
+    [483.29, 'lower'],
+  ])('%d against 483.32: %s', (payment, status) => {
+    expect(checkQuote(PLAIN_LOAN, { payment, dueAtSigning: 5000 })).toMatchObject({
+      status,
+      ourPayment: 483.32,
+    });
+  });
+
+  test('a higher quote gives the gap, and the rate or amount that would explain it', () => {
+    expect(checkQuote(PLAIN_LOAN, { payment: 506.91 })).toMatchObject({
+      status: 'higher',
+      perPayment: 23.59,
+      overTerm: 1415.4,
+      impliedRate: { status: 'found', aprPct: expect.closeTo(8, 3) },
+      unexplainedAmount: 1220.2,
+    });
+  });
+
+  test('so does a lower one', () => {
+    expect(checkQuote(PLAIN_LEASE, { payment: 457.66 })).toMatchObject({
+      status: 'lower',
+      perPayment: 52.39,
+      overTerm: 1886.04,
+      impliedRate: { status: 'found', moneyFactor: expect.closeTo(0.001, 6) },
+      unexplainedAmount: 1655.27,
+    });
+  });
+
+  test('more cash for the same payment is unexplained', () => {
+    expect(checkQuote(PLAIN_LOAN, { payment: 483.32, dueAtSigning: 6000 })).toMatchObject({
+      status: 'higher',
+      downPaymentChange: 1000,
+      unexplainedAmount: 1000,
+    });
+  });
+
+  test('a lease whose rebates pay the signing charges matches with nothing due', () => {
+    const entered = {
+      ...PLAIN_LEASE,
+      price: 41_905,
+      downPayment: 0,
+      rebates: 1500,
+      signingFees: 400,
+      moneyFactor: 0,
+      taxRatePct: 0,
+    };
+    expect(lease(entered).result).toMatchObject({ payment: 475, totalCost: 17_500 });
+    expect(checkQuote(entered, { payment: 500, dueAtSigning: 0 })).toMatchObject({
+      status: 'matchesRearranged',
+      downPayment: -900,
+      totals: { total: 17_500 },
+    });
+  });
+
+  test('cash that leaves nothing to finance is reported', () => {
+    expect(checkQuote(PLAIN_LOAN, { payment: 483.32, dueAtSigning: 30_000 })).toMatchObject({
+      status: 'impossible',
+      problem: 'nothingToFinance',
+      downPaymentChange: 25_000,
+    });
+  });
+});
+
+describe('only the rate missing', () => {
+  test.each([
+    [483.32, { status: 'found', aprPct: expect.closeTo(6, 3) }],
+    [416.66, { status: 'found', aprPct: 0 }],
+    [400, { status: 'paymentTooLow', nearestPayment: 416.67 }],
+    [0, { status: 'paymentTooLow', nearestPayment: 416.67 }],
+    [1000, { status: 'paymentTooHigh', nearestPayment: 968.79 }],
+  ])('a loan quoted at %d', (payment, impliedRate) => {
+    expect(checkQuote({ ...PLAIN_LOAN, aprPct: undefined }, { payment })).toMatchObject({
+      status: 'rateMissing',
+      impliedRate,
+    });
+  });
+
+  test("a lease's down payment comes out of the dealer's cash first", () => {
+    const input = { ...PLAIN_LEASE, moneyFactor: undefined, downPayment: undefined };
+    expect(checkQuote(input, { payment: 510.05, dueAtSigning: 2010.05 })).toMatchObject({
+      status: 'rateMissing',
+      downPayment: 1500,
+      impliedRate: { moneyFactor: expect.closeTo(0.0018, 6) },
+    });
+  });
+});
+
+describe('only the residual missing', () => {
+  const input = { ...PLAIN_LEASE, residualPct: undefined };
+  const residual = expect.closeTo(24_000, 0);
+
+  test.each([
+    [{}, 510.05, { status: 'found', residual, residualPct: expect.closeTo(60, 2) }],
+    [{ msrp: undefined }, 510.05, { status: 'found', residual, residualPct: undefined }],
+    [{ residualInput: 'amount' }, 510.05, { status: 'found', residual }],
+    [{}, 100, { status: 'paymentTooLow', nearestPayment: 143.28 }],
+    [{}, 1500, { status: 'paymentTooHigh', nearestPayment: 1177.16 }],
+  ])('%j quoted at %d', (fields, payment, impliedResidual) => {
+    expect(checkQuote({ ...input, ...fields }, { payment })).toMatchObject({
+      status: 'residualMissing',
+      impliedResidual,
+    });
+  });
+
+  test('with the rate missing too, neither is guessed', () => {
+    expect(checkQuote({ ...input, moneyFactor: undefined }, { payment: 510.05 })).toMatchObject({
+      status: 'incomplete',
+      missing: ['residualPct', 'moneyFactor'],
+    });
+  });
+});

@@ -1,0 +1,111 @@
+import fc from 'fast-check';
+
+import { checkQuote } from '@/shared/domain/analysis/quote/checkQuote';
+import { calculateDeal } from '@/shared/domain/deal/evaluate';
+import { DEAL_FIELDS } from '@/shared/domain/deal/fields';
+import { roundMoney, smallestAmount } from '@/shared/domain/money';
+
+import {
+  anyLease,
+  anyLoan,
+  factorUpTo,
+  forAll,
+  pricedDeal,
+  pricedLease,
+  unsoundNumbers,
+} from '../../support/dealArbitraries';
+import { add } from '../../support/pricedDeals';
+
+function expectPayment(deal, payment) {
+  const apart = Math.abs(add(calculateDeal(deal).payment, -payment));
+  expect(apart).toBeLessThanOrEqual(smallestAmount(deal.currency));
+}
+
+const atRate = (deal, { aprPct, moneyFactor }) => ({ ...deal, aprPct, moneyFactor });
+
+test('an honest quote matches however its cash is split', () => {
+  forAll(fc.tuple(pricedDeal, factorUpTo(1)), ([{ deal, result }, share]) => {
+    const entered = {
+      ...deal,
+      downPayment: roundMoney(deal.price * share, deal.currency),
+      loanTaxPaid: 'financed',
+    };
+    const check = checkQuote(entered, { payment: result.payment, dueAtSigning: result.upFront });
+    const taxInCash = deal.loanTaxPaid === 'upFront' ? result.tax : 0;
+    expect(check.status).toMatch(/^matches/);
+    expect(check.downPayment).toBe(add(deal.downPayment, taxInCash));
+  });
+});
+
+test('an honest quote matches when it finances the signing fees', () => {
+  forAll(pricedDeal, ({ deal }) => {
+    const entered = { ...deal, downPayment: 0, rebateTax: 'deducted' };
+    const theirs = calculateDeal({
+      ...entered,
+      dealerFees: add(deal.dealerFees, deal.signingFees),
+      signingFees: 0,
+    });
+    fc.pre(!('problem' in theirs));
+    const check = checkQuote(entered, { payment: theirs.payment, dueAtSigning: theirs.upFront });
+    expect(check.status).toMatch(/^matches/);
+    expect(check.downPayment).toBe(add(-deal.signingFees));
+  });
+});
+
+test('a missing rate is found, and gives the payment back within a cent', () => {
+  forAll(pricedDeal, ({ deal, result: { payment } }) => {
+    const { impliedRate } = checkQuote(atRate(deal, {}), { payment });
+    expect(impliedRate.status).toBe('found');
+    expectPayment(atRate(deal, impliedRate), payment);
+  });
+});
+
+test('a missing residual is found, and gives the payment back within a cent', () => {
+  forAll(pricedLease, ({ deal, result: { payment, totalCost } }) => {
+    const check = checkQuote(
+      { ...deal, residualPct: undefined, residualValue: undefined },
+      { payment },
+    );
+    expect(check).toMatchObject({
+      impliedResidual: { status: 'found' },
+      totals: { total: totalCost },
+    });
+    expectPayment(
+      { ...deal, residualInput: 'amount', residualValue: check.impliedResidual.residual },
+      payment,
+    );
+  });
+});
+
+test('the rate and the amount that explain a gap each give the quoted payment', () => {
+  forAll(fc.tuple(pricedDeal, factorUpTo(1)), ([{ deal, result }, markup]) => {
+    const payment = roundMoney(result.payment * (1 + markup / 2), deal.currency);
+    const check = checkQuote(deal, { payment });
+    fc.pre(check.status === 'higher');
+    expectPayment({ ...deal, dealerFees: add(deal.dealerFees, check.unexplainedAmount) }, payment);
+    if (check.impliedRate.status === 'found')
+      expectPayment(atRate(deal, check.impliedRate), payment);
+    else expect(check.impliedRate.status).toBe('paymentTooHigh');
+  });
+});
+
+test('any quote against any part of any deal gives sound figures', () => {
+  const amount = fc.oneof(fc.nat(1000), fc.nat(10_000_000));
+  const anyQuote = fc.record(
+    { payment: amount, dueAtSigning: amount },
+    { requiredKeys: ['payment'] },
+  );
+  const cases = fc.tuple(
+    fc.oneof(anyLoan, anyLease),
+    fc.subarray(DEAL_FIELDS, { maxLength: 8 }),
+    anyQuote,
+  );
+  forAll(
+    cases,
+    ([deal, emptied, quote]) => {
+      const input = { ...deal, ...Object.fromEntries(emptied.map((name) => [name, undefined])) };
+      expect(unsoundNumbers(checkQuote(input, quote))).toEqual([]);
+    },
+    1000,
+  );
+});
