@@ -11,7 +11,7 @@ import { withDefaultUser } from './db/address';
 import { openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { sendError } from './http/errors';
-import { logCall, serializeError } from './http/logging';
+import { logCalls, serializeError } from './http/logging';
 import type { Mailer } from './mail/mailer';
 import { photoRoutes } from './photos/routes';
 import type { Settings } from './settings';
@@ -67,7 +67,7 @@ export async function createApp({
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new Refusal('not_found'), request, reply));
-  app.addHook('onResponse', logCall);
+  logCalls(app);
   app.addHook('onClose', () => database.close());
   addReplyHeaders(app);
   scheduleSweeps(app, context);
@@ -79,7 +79,15 @@ export async function createApp({
     maxAge: 7200,
     strictPreflight: false,
   });
-  await app.register(fastifyRateLimit, { max: settings.RATE_LIMIT, timeWindow: 60_000 });
+  await app.register(fastifyRateLimit, {
+    max: settings.RATE_LIMIT,
+    timeWindow: 60_000,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+  });
 
   app.get('/health', async () => {
     await database.queries.execute(sql`select 1`);

@@ -28,7 +28,7 @@ export const serverSettings = z.object({
   TRUSTED_PROXIES: listOf(isNetwork, 'must list IP addresses or ranges, such as 10.0.0.0/8'),
   RATE_LIMIT: whole(1, 1e9).default(3000),
   SIGN_IN_RATE_LIMIT: whole(1, 1e9).default(60),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 export type Settings = z.infer<typeof serverSettings>;
 

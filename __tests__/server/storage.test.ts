@@ -100,3 +100,16 @@ it('sends everything again to a device that is ahead of a restored database', as
   await backend.database.query('update accounts set revision = 1, live_count = 1');
   expect((await phone.sync()).records).toEqual([deals[0]]);
 });
+
+it('delivers later changes to every device once a restore has moved the revisions on', async () => {
+  const tablet = await signIn(backend, phone.email);
+  await phone.sync(scenarios(3));
+  await backend.database.query('delete from scenarios where revision > 1');
+  await backend.database.query(
+    'update accounts set revision = (extract(epoch from now()) * 1000)::bigint',
+  );
+  const later = scenarios(3);
+  await tablet.sync(later);
+  expect((await phone.sync()).records).toEqual(later);
+  expect((await phone.sync()).records).toEqual([]);
+});

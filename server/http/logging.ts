@@ -1,5 +1,12 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Most calls are syncs that carry nothing either way, and would bury the rest of the log. */
+    isRoutine: boolean;
+  }
+}
 
 type Failure = Error & { code?: string };
 
@@ -16,8 +23,13 @@ export function serializeError(error: Failure) {
 }
 
 /** One line a call. It names the route, not the URL, so nothing that a caller typed is logged. */
-export async function logCall(request: FastifyRequest, reply: FastifyReply) {
-  const { method, ip, routeOptions } = request;
-  const ms = Math.round(reply.elapsedTime);
-  request.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms, ip }, 'call');
+export function logCalls(app: FastifyInstance) {
+  app.decorateRequest('isRoutine', false);
+  app.addHook('onResponse', (request, reply, done) => {
+    const { method, ip, routeOptions, isRoutine } = request;
+    const ms = Math.round(reply.elapsedTime);
+    const call = { method, route: routeOptions.url, status: reply.statusCode, ms, ip };
+    request.log[isRoutine ? 'debug' : 'info'](call, 'call');
+    done();
+  });
 }

@@ -1,14 +1,12 @@
 import type { FastifyInstance } from 'fastify';
 
 import { SYNC_LIMITS } from '@/shared/domain/sync/limits';
-import { checkPhoto } from '@/shared/domain/sync/photoRules';
+import { checkPhoto, JPEG } from '@/shared/domain/sync/photoRules';
 import { idSchema, photoAddressSchema } from '@/shared/domain/sync/protocol';
 import { parseOrRefuse, Refusal } from '@/shared/domain/sync/refusal';
 
 import type { Context } from '../context';
 import { loadPhoto, savePhoto } from './photos';
-
-const JPEG = 'image/jpeg';
 
 export async function photoRoutes(app: FastifyInstance, { database, now }: Context) {
   app.removeAllContentTypeParsers();

@@ -8,14 +8,16 @@ import type { Context } from '../context';
 import { loadUnseen, saveBatch } from './records';
 
 export async function syncRoutes(app: FastifyInstance, { database, now }: Context) {
-  app.post('/sync', { bodyLimit: SYNC_LIMITS.callBytes }, async ({ body, caller: { account } }) => {
-    const { seen, changes } = readSyncRequest(body, account, now());
+  app.post('/sync', { bodyLimit: SYNC_LIMITS.callBytes }, async (request) => {
+    const { account } = request.caller;
+    const { seen, changes } = readSyncRequest(request.body, account, now());
     const outcome =
       changes.valid.length > 0
         ? await database.transaction((queries) => saveBatch(queries, account.id, changes, now()))
         : applyBatch(changes, [], account);
     const unseen =
       seen < outcome.tally.revision ? await loadUnseen(database.queries, account.id, seen) : [];
+    request.isRoutine = changes.valid.length + changes.rejected.length + unseen.length === 0;
     return buildSyncReply(account.id, outcome, unseen, now());
   });
 }

@@ -1,9 +1,10 @@
 import { SYNC_LIMITS } from './limits';
 import { Refusal, tooLarge } from './refusal';
 
+export const JPEG = 'image/jpeg';
 const JPEG_START = [0xff, 0xd8, 0xff];
 
-export const isJpeg = (bytes: Uint8Array) => JPEG_START.every((byte, at) => bytes[at] === byte);
+const isJpeg = (bytes: Uint8Array) => JPEG_START.every((byte, at) => bytes[at] === byte);
 
 export function checkPhoto(bytes: Uint8Array): void {
   if (bytes.length > SYNC_LIMITS.photoBytes) throw tooLarge(SYNC_LIMITS.photoBytes);

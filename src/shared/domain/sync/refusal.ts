@@ -24,7 +24,7 @@ const REFUSALS = {
   mail_unavailable: [503, 'The code could not be mailed. Try again shortly.'],
 } satisfies Record<string, [status: number, message: string]>;
 
-export type RefusalCode = keyof typeof REFUSALS;
+type RefusalCode = keyof typeof REFUSALS;
 
 /** Why a whole call was turned down. It goes out as `{ error: code, message }`. */
 export class Refusal extends Error {

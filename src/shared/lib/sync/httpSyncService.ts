@@ -1,7 +1,7 @@
 import type { z } from 'zod/v3';
 
 import { SYNC_LIMITS } from '@/shared/domain/sync/limits';
-import { isJpeg } from '@/shared/domain/sync/photoRules';
+import { JPEG } from '@/shared/domain/sync/photoRules';
 import {
   errorReplySchema,
   sessionSchema,
@@ -21,31 +21,45 @@ interface Call {
   limitMs?: number;
 }
 
+interface Reply {
+  ok: boolean;
+  status: number;
+  text: string;
+  jpeg?: Uint8Array;
+}
+
 const json = (value: unknown) => ({ type: 'application/json', body: JSON.stringify(value) });
 
-function decodeJson(bytes: Uint8Array): unknown {
+function parseJson(text: string): unknown {
   try {
-    return JSON.parse(new TextDecoder().decode(bytes));
+    return JSON.parse(text);
   } catch {
     return undefined;
   }
 }
 
-function readReply<T>(schema: z.ZodType<T, z.ZodTypeDef, unknown>, bytes: Uint8Array): T {
-  const parsed = schema.safeParse(decodeJson(bytes));
+function readReply<T>(schema: z.ZodType<T, z.ZodTypeDef, unknown>, { text }: Reply): T {
+  const parsed = schema.safeParse(parseJson(text));
   if (!parsed.success) throw new SyncError('server', "The server's reply could not be read.");
   return parsed.data;
 }
 
-function readRefusal(status: number, bytes: Uint8Array): SyncError {
-  const { data } = errorReplySchema.safeParse(decodeJson(bytes));
+function readRefusal({ status, text }: Reply): SyncError {
+  const { data } = errorReplySchema.safeParse(parseJson(text));
   const message = data?.message ?? `The server answered with status ${status}.`;
   return SyncError.fromRefusal({ status, message, code: data?.error });
 }
 
+async function readBody(response: Response): Promise<Reply> {
+  const { ok, status, headers } = response;
+  return headers.get('Content-Type') === JPEG
+    ? { ok, status, text: '', jpeg: new Uint8Array(await response.arrayBuffer()) }
+    : { ok, status, text: await response.text() };
+}
+
 /** The timer itself rejects, so the limit holds even where aborting leaves a body read pending. */
 function fetchWithin(limitMs: number, url: string, init: RequestInit) {
-  return new Promise<{ response: Response; bytes: Uint8Array }>((resolve, reject) => {
+  return new Promise<Reply>((resolve, reject) => {
     const controller = new AbortController();
     const timer = setTimeout(() => {
       reject(new SyncError('timeout', 'The server took too long to answer.'));
@@ -53,7 +67,7 @@ function fetchWithin(limitMs: number, url: string, init: RequestInit) {
     }, limitMs);
 
     fetch(url, { ...init, signal: controller.signal })
-      .then(async (response) => ({ response, bytes: new Uint8Array(await response.arrayBuffer()) }))
+      .then(readBody)
       .then(resolve, () => reject(new SyncError('unreachable', 'The server could not be reached.')))
       .finally(() => clearTimeout(timer));
   });
@@ -66,7 +80,7 @@ export function createHttpSyncService(
   const root = baseUrl.replace(/\/+$/, '');
 
   async function call(path: string, { method, token, content, limitMs = callMs }: Call) {
-    const { response, bytes } = await fetchWithin(limitMs, root + path, {
+    const reply = await fetchWithin(limitMs, root + path, {
       method,
       headers: {
         ...(token && { Authorization: `Bearer ${token}` }),
@@ -75,8 +89,8 @@ export function createHttpSyncService(
       body: content?.body,
       credentials: 'omit',
     });
-    if (!response.ok) throw readRefusal(response.status, bytes);
-    return bytes;
+    if (!reply.ok) throw readRefusal(reply);
+    return reply;
   }
 
   return {
@@ -110,7 +124,7 @@ export function createHttpSyncService(
       const reply = await call(`/photos?${new URLSearchParams({ id, scenarioId })}`, {
         method: 'POST',
         token,
-        content: { type: 'image/jpeg', body: jpeg as Uint8Array<ArrayBuffer> },
+        content: { type: JPEG, body: jpeg as Uint8Array<ArrayBuffer> },
         limitMs: photoMs,
       });
       return readReply(uploadReplySchema, reply).remoteId;
@@ -118,13 +132,14 @@ export function createHttpSyncService(
 
     async downloadPhoto(token, remoteId) {
       const path = `/photos/${encodeURIComponent(remoteId)}`;
-      const bytes = await call(path, { method: 'GET', token, limitMs: photoMs }).catch((error) => {
+      const reply = await call(path, { method: 'GET', token, limitMs: photoMs }).catch((error) => {
         if (error instanceof SyncError && error.code === 'not_found') return null;
         throw error;
       });
+      if (!reply) return null;
       // A Wi-Fi login page also answers 200, and must not be kept as the photo.
-      if (bytes && !isJpeg(bytes)) throw new SyncError('server', 'The reply is not a photo.');
-      return bytes;
+      if (!reply.jpeg) throw new SyncError('server', 'The reply is not a photo.');
+      return reply.jpeg;
     },
   };
 }
