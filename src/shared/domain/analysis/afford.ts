@@ -17,13 +17,16 @@ export type Affordable =
   /** No price makes a deal, whatever the budget. The problem is the one at the highest price. */
   | ({ status: 'impossible' } & DealProblem);
 
+/** The required fields that are empty, apart from those that the answer fills in. */
+export const neededToAfford = (input: DealInput): DealNumber[] =>
+  missingFields(input).filter((name) => name !== 'price' && name !== 'msrp');
+
 /** The highest whole price whose payment (monthly, or every two weeks) is within the budget. */
 export function affordablePrice(input: DealInput, budget: number): Affordable {
-  const empty = missingFields(input);
-  const missing = empty.filter((name) => name !== 'price' && name !== 'msrp');
+  const missing = neededToAfford(input);
   if (missing.length > 0) return { status: 'incomplete', missing };
 
-  const msrpFollowsPrice = empty.includes('msrp');
+  const msrpFollowsPrice = missingFields(input).includes('msrp');
   const entered = withDefaults(input);
   const dealAt = (price: number) => ({
     ...entered,

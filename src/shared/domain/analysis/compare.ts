@@ -3,6 +3,8 @@ import { paymentsPerYear } from '../deal/loan';
 import { dec, roundMoney } from '../money';
 import { keysOf } from '../objects';
 
+export const COMPARE_LIMITS = { min: 2, max: 4 };
+
 const FIGURES = {
   payment: ({ result }) => result.monthlyPayment,
   upFront: ({ result }) => result.upFront,

@@ -1,7 +1,5 @@
-import type { Deal } from '../deal/fields';
+import { type Deal, USUAL_TERMS } from '../deal/fields';
 import { calculateLoan, type LoanResult } from '../deal/loan';
-
-const USUAL_TERMS = [36, 48, 60, 72, 84];
 
 export interface LoanAtTerm {
   termMonths: number;
@@ -12,7 +10,7 @@ export interface LoanAtTerm {
 
 /** The same loan at each usual term. Empty when it can't be priced, which no term would change. */
 export const loanAtUsualTerms = (deal: Deal): LoanAtTerm[] =>
-  USUAL_TERMS.flatMap((termMonths) => {
+  USUAL_TERMS.loan.flatMap((termMonths) => {
     const result = calculateLoan({ ...deal, termMonths });
     return 'problem' in result
       ? []

@@ -7,6 +7,8 @@ import type { DistanceUnit } from '../units';
 export const DEAL_TYPES = ['loan', 'lease'] as const;
 export type DealType = (typeof DEAL_TYPES)[number];
 
+export const USUAL_TERMS = { loan: [36, 48, 60, 72, 84], lease: [24, 30, 36, 39, 48] };
+
 export const APR: FieldRule = { kind: 'percent', min: 0, max: 40 };
 const PERCENT: FieldRule = { kind: 'percent', min: 0, max: 100 };
 const YEARLY_DISTANCE: FieldRule = { kind: 'wholeDistance', min: 0, max: 1_000_000 };
@@ -102,6 +104,28 @@ export const DEAL_FIELDS = keysOf(DEFAULTS);
 export function withDefaults(input: DealInput): Deal {
   const filled = mapValues(DEFAULTS, (fallback, name) => input[name] ?? fallback);
   return { ...filled, type: input.type } as Deal;
+}
+
+/** False for a field that the deal's choices switch off, such as the other side of a toggle. */
+export function isInUse(name: DealNumber | DealChoice, choices: Partial<DealChoices>): boolean {
+  switch (name) {
+    case 'aprPct':
+      return choices.rateInput !== 'mf';
+    case 'moneyFactor':
+      return choices.rateInput === 'mf';
+    case 'residualPct':
+      return choices.residualInput === 'pct';
+    case 'residualValue':
+      return choices.residualInput === 'amount';
+    case 'tradeTaxCreditLimit':
+      return choices.tradeTaxCredit === 'limited';
+    case 'priceTaxPaid':
+      return choices.leaseTax === 'price';
+    case 'capReductionTax':
+      return choices.leaseTax === 'payment';
+    default:
+      return true;
+  }
 }
 
 /** The required fields that are still empty, in the order of the form. */

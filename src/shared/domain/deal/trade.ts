@@ -2,7 +2,7 @@ import { percentOf, roundMoney, sum } from '../money';
 import type { Deal } from './fields';
 
 /** Below 0 when more is owed than the old car is worth. */
-export const tradeEquity = (deal: Deal): number =>
+export const tradeEquity = (deal: Pick<Deal, 'tradeValue' | 'amountOwed' | 'currency'>): number =>
   roundMoney(sum(deal.tradeValue, -deal.amountOwed), deal.currency);
 
 /** Sales tax on the price, after the credit for a trade-in and rebates. */

@@ -37,7 +37,7 @@ const optional = <T>(schema: Schema<T>) =>
 
 // These bounds are far wider than the forms', so that tightening a form never rejects a saved deal.
 const figure = z.number().min(0).max(1e12);
-const id = z.string().uuid();
+const id = z.string().uuid().toLowerCase();
 const stamp = z.string().datetime({ offset: true });
 
 const dealShape = {
