@@ -1,0 +1,65 @@
+import { useSyncExternalStore } from 'react';
+
+import {
+  type Entries,
+  type FieldRules,
+  readEntries,
+  type Reading,
+} from '@/shared/domain/entry/entries';
+
+import { requiredContext } from '../requiredContext';
+import { createSignal, type Signal } from '../signal';
+
+/** Where a form's entries live: a draft in the store, or a screen's own memory. */
+interface EntriesSource {
+  get(): Entries;
+  set(entries: Entries): void;
+  subscribe(listener: () => void): () => void;
+}
+
+/** Each field subscribes by itself, so a keystroke renders that field and the results, not the form. */
+export interface Form {
+  rules: FieldRules;
+  /** Marks the start of an edit, for those who save as the user types. */
+  fieldFocused: Signal;
+  read(): Reading;
+  update(change: (entries: Entries) => Entries): void;
+  subscribe(listener: () => void): () => void;
+}
+
+export function createForm(rules: FieldRules, source: EntriesSource): Form {
+  let reading: Reading | undefined;
+  return {
+    rules,
+    fieldFocused: createSignal(),
+    subscribe: source.subscribe,
+    update: (change) => source.set(change(source.get())),
+    read() {
+      const entries = source.get();
+      if (reading?.entries !== entries) reading = readEntries(entries, rules);
+      return reading;
+    },
+  };
+}
+
+/** A form that isn't kept as a draft. */
+export function createLocalForm(rules: FieldRules, initial: Entries): Form {
+  let entries = initial;
+  const { emit, subscribe } = createSignal();
+  return createForm(rules, {
+    get: () => entries,
+    set(next) {
+      entries = next;
+      emit();
+    },
+    subscribe,
+  });
+}
+
+export const [FormContext, useForm] = requiredContext<Form>('Form');
+
+/** Renders again when the selected part changes. `select` must not build a new object. */
+export const useFormValue = <T>(form: Form, select: (reading: Reading) => T): T =>
+  useSyncExternalStore(form.subscribe, () => select(form.read()));
+
+export const useReading = (form: Form): Reading => useSyncExternalStore(form.subscribe, form.read);

@@ -1,0 +1,91 @@
+import {
+  decimalsOf,
+  type EntryContext,
+  fromMetric,
+  type NumberKind,
+} from '@/shared/domain/entry/rules';
+import { currencyDecimals, roundTo } from '@/shared/domain/money';
+
+/** Building an Intl formatter costs a hundred times more than using one. */
+function cached<Args extends (string | number)[], Value>(build: (...args: Args) => Value) {
+  const built = new Map<string, Value>();
+  return (...args: Args): Value => {
+    const key = args.join();
+    if (!built.has(key)) built.set(key, build(...args));
+    return built.get(key) as Value;
+  };
+}
+
+// The app's text and font are Latin, so its digits and calendar are too.
+const latin = (locale: string) => `${locale}-u-ca-gregory-nu-latn`;
+
+const numberFormat = cached(
+  (
+    locale: string,
+    minimumFractionDigits: number,
+    maximumFractionDigits: number,
+    currency: string,
+  ) =>
+    new Intl.NumberFormat(latin(locale), {
+      minimumFractionDigits,
+      maximumFractionDigits,
+      ...(currency && { style: 'currency', currency }),
+    }),
+);
+
+const DATE_STYLES = {
+  date: { year: 'numeric', month: 'short', day: 'numeric' },
+  month: { year: 'numeric', month: 'long' },
+  dayOfYear: { month: 'short', day: 'numeric' },
+  dateTime: { year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
+} as const;
+
+type DateStyle = keyof typeof DATE_STYLES;
+
+const dateFormat = cached(
+  (locale: string, style: DateStyle) => new Intl.DateTimeFormat(latin(locale), DATE_STYLES[style]),
+);
+
+export type Formats = ReturnType<typeof createFormats>;
+
+export function createFormats(locale: string, units: Omit<EntryContext, 'decimalMark'>) {
+  // Values are rounded here first, because iOS would round a half to the even digit.
+  const number = (value: number, minDecimals = 0, maxDecimals = minDecimals, currency = '') =>
+    numberFormat(locale, minDecimals, maxDecimals, currency).format(roundTo(value, maxDecimals));
+  const context: EntryContext = { ...units, decimalMark: number(0.5, 1).includes(',') ? ',' : '.' };
+
+  return {
+    context,
+    number,
+
+    money(value: number, currency = units.currency) {
+      const decimals = currencyDecimals(currency);
+      return number(value, decimals, decimals, currency);
+    },
+
+    /** Without the cents of a whole amount, for use in a sentence. */
+    shortMoney(value: number, currency = units.currency) {
+      const decimals = Number.isInteger(value) ? 0 : currencyDecimals(currency);
+      return number(value, decimals, decimals, currency);
+    },
+
+    percent: (value: number, maxDecimals = 2) => `${number(value, 2, maxDecimals)}%`,
+
+    moneyFactor: (value: number) => number(value, 5),
+
+    /** A metric value in the user's unit, without the unit's name. */
+    measure: (metric: number, kind: NumberKind, maxDecimals = decimalsOf(kind, context)) =>
+      number(fromMetric(metric, kind, context), 0, maxDecimals),
+
+    /** The currency's sign, on the side where the region puts it. */
+    currencySign(currency: string) {
+      const [prefix, suffix] = number(0, 0, 0, currency)
+        .replace(/[\u200e\u200f\u061c]/g, '')
+        .split('0');
+      return { prefix: prefix?.trim(), suffix: suffix?.trim() };
+    },
+
+    date: (when: Date | string | number, style: DateStyle = 'date') =>
+      dateFormat(locale, style).format(new Date(when)),
+  };
+}

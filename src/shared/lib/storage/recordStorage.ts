@@ -1,0 +1,75 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { decodeRecord, encodeRecord, type RecordFormat } from '@/shared/domain/recordFormat';
+
+const PREFIX = 'tallylane.v1.';
+const SET_ASIDE = 'tallylane.unreadable.';
+
+export const keyOf = (name: string, id: string) => `${PREFIX}${name}.${id}`;
+
+const keysUnder = async (prefix: string) =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+/** The text is null where there is none, and undefined where the device failed to read it. */
+async function readTexts(
+  keys: string[],
+): Promise<readonly (readonly [string, string | null | undefined])[]> {
+  if (keys.length === 0) return [];
+  try {
+    return await AsyncStorage.multiGet(keys);
+  } catch {
+    // One oversized row fails the whole batch on Android.
+    const readOne = (key: string) => AsyncStorage.getItem(key).catch(() => undefined);
+    return Promise.all(keys.map(async (key) => [key, await readOne(key)] as const));
+  }
+}
+
+export type RecordStorage = ReturnType<typeof createRecordStorage>;
+
+/** One key for each record. What can't be read is moved aside, and never written over. */
+export function createRecordStorage() {
+  const stillInPlace = new Set<string>();
+
+  async function setAside(key: string) {
+    stillInPlace.add(key);
+    const text = await AsyncStorage.getItem(key);
+    if (text !== null) {
+      await AsyncStorage.setItem(`${SET_ASIDE}${Date.now()}.${key.slice(PREFIX.length)}`, text);
+      await AsyncStorage.removeItem(key);
+    }
+    stillInPlace.delete(key);
+  }
+
+  return {
+    /** Reads the records with these ids, or else all of their kind. */
+    async read<T>(format: RecordFormat<T>, ids?: readonly string[]) {
+      const prefix = keyOf(format.name, '');
+      const keys = ids ? ids.map((id) => prefix + id) : await keysUnder(prefix);
+      const records: Record<string, T> = {};
+      let unreadable = 0;
+      for (const [key, text] of await readTexts(keys)) {
+        if (text === null) continue;
+        const record = text === undefined ? undefined : decodeRecord(format, text);
+        if (record !== undefined) {
+          records[key.slice(prefix.length)] = record;
+          continue;
+        }
+        unreadable += 1;
+        // If it can't be moved now, the next write to its key has to move it first.
+        await setAside(key).catch(() => undefined);
+      }
+      return { records, unreadable };
+    },
+
+    /** Writes a record, or removes it when given undefined. */
+    async write<T>(format: RecordFormat<T>, id: string, record: T | undefined) {
+      const key = keyOf(format.name, id);
+      if (stillInPlace.has(key)) await setAside(key);
+      if (record === undefined) await AsyncStorage.removeItem(key);
+      else await AsyncStorage.setItem(key, encodeRecord(format, record));
+    },
+  };
+}
+
+/** Every record that was ever set aside, as its key and its raw text. */
+export const readSetAside = async () => readTexts(await keysUnder(SET_ASIDE));

@@ -1,0 +1,20 @@
+import { useRef, useState } from 'react';
+
+/** Runs a button's work once at a time, however fast it is tapped, and tells when it is running. */
+export function useTask<Args extends unknown[]>(task: (...args: Args) => unknown) {
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+
+  async function run(...args: Args) {
+    if (running.current) return;
+    running.current = true;
+    setBusy(true);
+    try {
+      await task(...args);
+    } finally {
+      running.current = false;
+      setBusy(false);
+    }
+  }
+  return [run, busy] as const;
+}

@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { z } from 'zod/v3';
+
+import {
+  emptyEntries,
+  type Entries,
+  entriesSchema,
+  type FieldRules,
+  inContext,
+} from '@/shared/domain/entry/entries';
+import type { EntryContext } from '@/shared/domain/entry/rules';
+import { createForm, type Form } from '@/shared/lib/form/form';
+import { useFormats } from '@/shared/lib/format/useFormats';
+
+import { defineCollection } from './records/collection';
+import { type AppStore, useAppStore } from './store';
+
+const DRAFT_IDS = [
+  'loan',
+  'lease',
+  'loanQuote',
+  'leaseQuote',
+  'budget',
+  'extraPayments',
+  'valueLoss',
+  'depreciation',
+  'fuelCost',
+  'fillUp',
+] as const;
+
+export type DraftId = (typeof DRAFT_IDS)[number];
+
+export const drafts = defineCollection<Entries & { updatedAt: string }>(
+  { name: 'draft', schema: entriesSchema.extend({ updatedAt: z.string() }) },
+  DRAFT_IDS,
+);
+
+export function createDraftForm(
+  store: AppStore,
+  id: DraftId,
+  rules: FieldRules,
+  context: EntryContext,
+): Form {
+  let stored: Entries | undefined;
+  let shown = emptyEntries(context);
+  return createForm(rules, {
+    subscribe: store.subscribe,
+    set: (entries) =>
+      store.dispatch(drafts.saveSoon(id, { ...entries, updatedAt: new Date().toISOString() })),
+    get() {
+      const latest = drafts.selectById(store.getState(), id);
+      if (latest && latest !== stored) shown = inContext(latest, rules, context);
+      stored = latest;
+      return shown;
+    },
+  });
+}
+
+/** A form that saves itself, and follows the region and units in Settings. `rules` is a constant. */
+export function useDraftForm(id: DraftId, rules: FieldRules): Form {
+  const store = useAppStore();
+  const { context } = useFormats();
+  return useMemo(() => createDraftForm(store, id, rules, context), [store, id, rules, context]);
+}
