@@ -1,0 +1,83 @@
+import { StyleSheet, View } from 'react-native';
+import { BarChart, LineChart, PieChart } from 'react-native-gifted-charts';
+
+import { type ColorName, size, useTheme } from '../theme';
+import { ChartFrame } from './ChartFrame';
+import { Plot, type PlotProps } from './Plot';
+
+export function Donut({
+  summary,
+  slices,
+}: {
+  summary: string;
+  slices: { value: number; color: ColorName }[];
+}) {
+  const { colors } = useTheme();
+  return (
+    <ChartFrame summary={summary}>
+      {() => (
+        <View style={styles.centre}>
+          <PieChart
+            donut
+            data={slices.map(({ value, color }) => ({ value, color: colors[color] }))}
+            radius={size.chart / 2}
+            innerRadius={size.chart / 3}
+            innerCircleColor={colors.card}
+          />
+        </View>
+      )}
+    </ChartFrame>
+  );
+}
+
+const BAR_SHARE = 0.6;
+
+export function StackedBars(props: PlotProps) {
+  const { colors } = useTheme();
+  const bars = props.labels.map((_, index) => ({
+    stacks: props.series.map(({ values, color }) => ({
+      value: Math.max(0, values[index] ?? 0),
+      color: colors[color],
+    })),
+  }));
+  const highest = Math.max(
+    ...bars.map(({ stacks }) => stacks.reduce((total, { value }) => total + value, 0)),
+  );
+  return (
+    <Plot {...props} highest={highest}>
+      {(slot, chart) => (
+        <BarChart
+          {...chart}
+          disablePress
+          stackData={bars}
+          barWidth={slot * BAR_SHARE}
+          spacing={slot * (1 - BAR_SHARE)}
+          // The library applies this twice to stacked bars.
+          initialSpacing={(slot * (1 - BAR_SHARE)) / 4}
+        />
+      )}
+    </Plot>
+  );
+}
+
+const MOST_DOTS = 16;
+
+export function Lines(props: PlotProps) {
+  const { colors } = useTheme();
+  const lines = props.series.map(({ values, color }) => ({
+    data: values.map((value) => ({ value })),
+    color: colors[color],
+    dataPointsColor: colors[color],
+    hideDataPoints: values.length > MOST_DOTS,
+    thickness: size.accentLine,
+  }));
+  return (
+    <Plot {...props} highest={Math.max(...props.series.flatMap(({ values }) => values))}>
+      {(slot, chart) => (
+        <LineChart {...chart} dataSet={lines} spacing={slot} initialSpacing={slot / 2} />
+      )}
+    </Plot>
+  );
+}
+
+const styles = StyleSheet.create({ centre: { alignItems: 'center' } });

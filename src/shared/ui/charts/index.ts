@@ -1,0 +1,7 @@
+import { lazyComponent } from '../layout/lazyComponent';
+
+export { Swatch } from './ChartFrame';
+
+export const Donut = lazyComponent(async () => (await import('./drawings')).Donut);
+export const StackedBars = lazyComponent(async () => (await import('./drawings')).StackedBars);
+export const Lines = lazyComponent(async () => (await import('./drawings')).Lines);

@@ -1,0 +1,40 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { type ColorName, makeStyles, size, space } from '../theme';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  value: string;
+  /** Ruled off and bold: the sum of the rows above. */
+  total?: boolean;
+  color?: ColorName;
+  testID?: string;
+}
+
+export const FigureRow = memo(function FigureRow({ label, value, total, color, testID }: Props) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, total && styles.total]}>
+      <Text variant={total ? 'strong' : 'body'} color={total ? 'text' : 'muted'}>
+        {label}
+      </Text>
+      <Text
+        testID={testID}
+        variant={total ? 'subheading' : 'strong'}
+        color={color}
+        figures
+        style={styles.value}
+      >
+        {value}
+      </Text>
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  total: { borderTopWidth: size.hairline, borderTopColor: colors.divider, paddingTop: space.sm },
+  value: { marginLeft: 'auto' },
+}));

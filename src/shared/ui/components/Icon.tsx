@@ -1,0 +1,25 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { type ColorName, size as sizes, useTheme } from '../theme';
+
+interface Props {
+  icon: LucideIcon;
+  color?: ColorName;
+  size?: number;
+}
+
+/** Always decoration: the control or text beside it carries the meaning. */
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'primary',
+  size = sizes.icon,
+}: Props) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[color]} size={size} />
+    </View>
+  );
+});

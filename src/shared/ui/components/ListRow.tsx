@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '../layout/Row';
+import { space, useTheme } from '../theme';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Tappable, type TappableProps } from './Tappable';
+import { Text } from './Text';
+
+interface ContentProps {
+  icon?: LucideIcon;
+  title: string;
+  detail?: string;
+  trailing?: ReactNode;
+}
+
+const LARGE_TEXT = 1.5;
+
+/** A leading tile, a title over its detail, and something at the end. */
+export function RowContent({ icon, title, detail, trailing }: ContentProps) {
+  const { textScale } = useTheme();
+  return (
+    <Row>
+      {icon && textScale < LARGE_TEXT && <IconTile icon={icon} />}
+      <View style={styles.words}>
+        <Text variant="strong">{title}</Text>
+        {detail && (
+          <Text variant="small" color="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </Row>
+  );
+}
+
+export const Chevron = () => <Icon icon={ChevronRight} color="muted" />;
+
+export function ListRow({
+  icon,
+  title,
+  detail,
+  trailing = <Chevron />,
+  ...rest
+}: ContentProps & TappableProps) {
+  return (
+    <Tappable {...rest} style={styles.row}>
+      <RowContent icon={icon} title={title} detail={detail} trailing={trailing} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center', paddingVertical: space.xs },
+  words: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo, type ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { makeStyles, radius, space, useTheme } from '../theme';
+
+export function NavyPanel({
+  style,
+  children,
+}: {
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.panel, style]}>
+      <Sheen />
+      {children}
+    </View>
+  );
+}
+
+const Sheen = memo(function Sheen() {
+  const { colors } = useTheme();
+  return (
+    <LinearGradient
+      colors={[colors.navy, colors.royal]}
+      start={[0, 0]}
+      end={[1, 1]}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  panel: {
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.panel,
+    backgroundColor: colors.navy,
+    overflow: 'hidden',
+  },
+}));

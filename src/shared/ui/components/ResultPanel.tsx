@@ -1,0 +1,79 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { announce } from '@/shared/lib/device/announce';
+
+import { size, space } from '../theme';
+import { NavyPanel } from './NavyPanel';
+import { Text, type TextProps } from './Text';
+
+interface Figure {
+  label: string;
+  value: string;
+  testID?: string;
+}
+
+interface Props extends Omit<Figure, 'value'> {
+  value?: string;
+  /** Shown while there is no value: what is needed to get one. */
+  message?: string;
+  aside?: Figure;
+  /** A screen reader says the value once it has stopped changing. */
+  announced?: boolean;
+}
+
+const LONG_FIGURE = 12;
+const SETTLED_MS = 1000;
+
+/** A screen's main answer. */
+export function ResultPanel({ label, value, testID, message, aside, announced }: Props) {
+  useEffect(() => {
+    if (!announced || value === undefined) return;
+    const timer = setTimeout(() => announce(`${label}: ${value}`), SETTLED_MS);
+    return () => clearTimeout(timer);
+  }, [announced, label, value]);
+
+  return (
+    <NavyPanel style={styles.panel}>
+      <View style={styles.part}>
+        <Line variant="caps" color="mutedOnNavy">
+          {label}
+        </Line>
+        {value === undefined ? (
+          <Line key="message">{message}</Line>
+        ) : (
+          <Line testID={testID} variant={value.length > LONG_FIGURE ? 'title' : 'display'}>
+            {value}
+          </Line>
+        )}
+      </View>
+      {aside && (
+        <View style={styles.part}>
+          <Line variant="small" color="mutedOnNavy">
+            {aside.label}
+          </Line>
+          <Line testID={aside.testID} variant="subheading">
+            {aside.value}
+          </Line>
+        </View>
+      )}
+    </NavyPanel>
+  );
+}
+
+// The panel is often pinned, so its text stops growing before it would crowd out the form.
+const Line = (props: TextProps) => <Text color="onNavy" maxFontSizeMultiplier={1.3} {...props} />;
+
+const styles = StyleSheet.create({
+  panel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    rowGap: space.xxs,
+    minHeight: size.resultPanel,
+    paddingVertical: space.md,
+  },
+  part: { flexShrink: 1 },
+});

@@ -1,0 +1,48 @@
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { opacity, size } from '../theme';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: large enough for a thumb, and it shows that it was pressed. */
+export function Tappable({ style, onPress, role = 'button', ...rest }: TappableProps) {
+  // In a browser, Pressable answers the space bar only for buttons.
+  const spaceBar = Platform.OS === 'web' &&
+    role !== 'button' && {
+      onKeyDown(event: KeyboardEvent) {
+        if (event.key !== ' ' || rest.disabled) return;
+        event.preventDefault();
+        onPress();
+      },
+    };
+  return (
+    <Pressable
+      {...rest}
+      {...spaceBar}
+      role={role}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.target, minWidth: size.target },
+  pressed: { opacity: opacity.pressed },
+  disabled: { opacity: opacity.disabled },
+});

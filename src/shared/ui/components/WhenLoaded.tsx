@@ -1,0 +1,43 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { space, useTheme } from '../theme';
+import { BlankSlate } from './BlankSlate';
+import { Button } from './Button';
+
+interface Props {
+  status: 'loading' | 'ready' | 'failed';
+  onRetry: () => void;
+  children?: ReactNode;
+}
+
+export function Spinner() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={colors.primary}
+      style={styles.spinner}
+    />
+  );
+}
+
+export function WhenLoaded({ status, onRetry, children }: Props) {
+  const { t } = useTranslation();
+  if (status === 'ready') return children;
+  if (status === 'loading') return <Spinner />;
+  return (
+    <BlankSlate
+      icon={TriangleAlert}
+      title={t('common.loadFailed.title')}
+      message={t('common.loadFailed.message')}
+    >
+      <Button label={t('common.tryAgain')} onPress={onRetry} />
+    </BlankSlate>
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: space.xxl } });

@@ -1,0 +1,95 @@
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+  BottomSheetTextInput,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../components/IconButton';
+import { Text } from '../components/Text';
+import { type InputComponent, InputContext } from '../form/TextField';
+import { Column, Row } from '../layout/Row';
+import { makeStyles, radius, size, space } from '../theme';
+
+export interface SheetProps {
+  title: string;
+  /** It holds unsaved typing, so a stray swipe or tap outside doesn't close it. */
+  holdOpen?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+// The library's input throws on blur in a browser, where no keyboard needs avoiding.
+const inputs = {
+  Input: (Platform.OS === 'web' ? TextInput : BottomSheetTextInput) as InputComponent,
+};
+
+export function SheetPanel({ title, holdOpen, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const margin = Math.max(0, (useWindowDimensions().width - size.column) / 2);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <View
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => !holdOpen}
+        onResponderRelease={onClose}
+      />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        topInset={insets.top + space.xl}
+        style={{ marginHorizontal: margin }}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        enablePanDownToClose={!holdOpen}
+        enableContentPanningGesture={Platform.OS !== 'web'}
+        keyboardBlurBehavior="restore"
+        onClose={onClose}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Column style={[styles.content, { paddingBottom: insets.bottom + space.xl }]}>
+            <Row>
+              <Text role="heading" aria-level={2} variant="heading" grow>
+                {title}
+              </Text>
+              <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+            </Row>
+            <InputContext value={inputs}>{children}</InputContext>
+          </Column>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+}
+
+// The library's own background and handle announce themselves as sliders.
+const Background = ({ style }: BottomSheetBackgroundProps) => (
+  <View style={[style, useStyles().background]} />
+);
+const Handle = () => <View style={useStyles().handle} />;
+
+const useStyles = makeStyles(({ colors }) => ({
+  root: { flex: 1 },
+  background: {
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: space.xxl,
+    height: space.xs,
+    marginVertical: space.sm,
+    borderRadius: radius.small,
+    backgroundColor: colors.inputBorder,
+  },
+  content: { paddingHorizontal: space.lg },
+}));

@@ -1,0 +1,31 @@
+import { Fragment } from 'react';
+import { ScrollView, type ScrollViewProps, type TextInput } from 'react-native';
+
+// A browser keeps the focused field in view, and offers Next and Done, by itself.
+export const KeyboardHost = Fragment;
+
+/** It takes focus, so that a page of plain text can be scrolled from the keyboard. */
+export const KeyboardScrollView = (props: ScrollViewProps) => (
+  <ScrollView tabIndex={0} {...props} />
+);
+
+function focusNextField() {
+  const fields = [...document.querySelectorAll('input')].filter((field) => field.offsetParent);
+  const at = fields.findIndex((field) => field === document.activeElement);
+  const next = fields[at + 1];
+  if (next) next.focus();
+  else fields[at]?.blur();
+}
+
+export const nextKeyProps = {
+  enterKeyHint: 'next',
+  blurOnSubmit: false,
+  onSubmitEditing: focusNextField,
+};
+
+/** Tab selects a field's text so that typing replaces it. Swapping the text would undo that. */
+export function holdSelection(input: TextInput | null) {
+  const field = input as HTMLInputElement | null;
+  const allSelected = field?.selectionStart === 0 && field.selectionEnd === field.value.length;
+  return allSelected && field.value ? () => field.select() : undefined;
+}

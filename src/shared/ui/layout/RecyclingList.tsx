@@ -1,0 +1,25 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { space } from '../theme';
+
+// Left on, it would keep a new first item hidden above the top.
+const KEEP_NO_POSITION = { disabled: true };
+
+const Gap = () => <View style={styles.gap} />;
+
+export const RecyclingList = <Item,>(props: FlashListProps<Item>) => (
+  <FlashList
+    keyboardShouldPersistTaps="handled"
+    keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+    maintainVisibleContentPosition={KEEP_NO_POSITION}
+    ItemSeparatorComponent={Gap}
+    contentContainerStyle={styles.content}
+    {...props}
+  />
+);
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
+  gap: { height: space.md },
+});

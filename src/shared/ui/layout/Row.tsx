@@ -1,0 +1,40 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { mapValues } from '@/shared/domain/objects';
+
+import { makeStyles, size, space } from '../theme';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof space;
+}
+
+export const Row = ({ gap = 'md', wrap, style, ...rest }: Props & { wrap?: boolean }) => (
+  <View {...rest} style={[styles.row, gaps[gap], wrap && styles.wrap, style]} />
+);
+
+export const Column = ({ gap = 'md', style, ...rest }: Props) => (
+  <View {...rest} style={[gaps[gap], style]} />
+);
+
+/** Equal parts side by side, or one under another where the screen is narrow or the text large. */
+export function Pair({ children }: { children: ReactNode }) {
+  const { pair, part } = usePairStyles();
+  return (
+    <View style={pair}>
+      {Children.map(children, (child) => child && <View style={part}>{child}</View>)}
+    </View>
+  );
+}
+
+const gaps = StyleSheet.create(mapValues(space, (gap) => ({ gap })));
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});
+
+const usePairStyles = makeStyles(({ textScale }) => ({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  part: { flexGrow: 1, flexShrink: 1, flexBasis: size.field * textScale },
+}));

@@ -1,0 +1,99 @@
+import { type Href, router, useIsFocused } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../components/IconButton';
+import { Text } from '../components/Text';
+import { makeStyles, size, space } from '../theme';
+
+export const goBack = (fallback: Href) =>
+  router.canGoBack() ? router.back() : router.replace(fallback);
+
+interface Props {
+  title: string;
+  /** Makes it a pushed screen. Back leads here when the screen was opened by a link. */
+  parent?: Href;
+  /** It covers the tabs, and closes with a cross. */
+  modal?: boolean;
+  /** It has two panes on a tablet. */
+  wide?: boolean;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, the title bar, and a column of readable width. */
+export function Screen({ title, parent, modal, wide, actions, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  // A browser would let the Tab key wander into the screens behind this one.
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  const insets = {
+    paddingTop: top,
+    paddingLeft: left,
+    paddingRight: right,
+    paddingBottom: modal ? bottom : 0,
+  };
+
+  return (
+    <View style={[styles.page, insets, hidden && styles.hidden]}>
+      <View style={[styles.column, wide && styles.wide]}>
+        <View style={[styles.header, parent ? styles.pushedHeader : styles.tabHeader]}>
+          {parent && (
+            <IconButton
+              icon={modal ? X : ChevronLeft}
+              label={t(modal ? 'common.close' : 'common.back')}
+              onPress={() => goBack(parent)}
+            />
+          )}
+          <Text
+            role="heading"
+            aria-level={1}
+            maxFontSizeMultiplier={1.4}
+            {...(parent
+              ? { variant: 'heading', align: 'center', grow: true, numberOfLines: 1 }
+              : { variant: 'title' })}
+          >
+            {title}
+          </Text>
+          <View style={styles.actions}>{actions}</View>
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/** A part of a screen that stays in place while the rest scrolls. */
+export function Pinned({ bottom, children }: { bottom?: boolean; children: ReactNode }) {
+  const styles = useStyles();
+  return <View style={[styles.pinned, bottom && styles.pinnedBottom]}>{children}</View>;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  page: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
+  hidden: { display: 'none' },
+  column: { flex: 1, width: '100%', maxWidth: size.column },
+  wide: { maxWidth: size.page },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.header,
+    paddingVertical: space.sm,
+  },
+  tabHeader: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.lg,
+  },
+  pushedHeader: { paddingHorizontal: space.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', minWidth: size.target },
+  pinned: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  pinnedBottom: { paddingTop: space.sm },
+}));

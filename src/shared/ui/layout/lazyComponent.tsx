@@ -1,0 +1,27 @@
+import { type ComponentType, useEffect, useState } from 'react';
+
+import { WhenLoaded } from '../components/WhenLoaded';
+
+/**
+ * A component whose code stays out of launch. Unlike React.lazy, it can try again after a failed
+ * download, and it isn't held back by the 300 ms for which Suspense keeps a fallback up.
+ */
+export function lazyComponent<Props extends object>(
+  importComponent: () => Promise<ComponentType<Props>>,
+) {
+  let ready: { Component: ComponentType<Props> } | undefined;
+  const preload = async () => (ready ??= { Component: await importComponent() });
+
+  function Lazy(props: Props) {
+    const [state, setState] = useState<NonNullable<typeof ready> | 'loading' | 'failed'>(
+      ready ?? 'loading',
+    );
+    useEffect(() => {
+      if (state === 'loading') preload().then(setState, () => setState('failed'));
+    }, [state]);
+    if (typeof state === 'string')
+      return <WhenLoaded status={state} onRetry={() => setState('loading')} />;
+    return <state.Component {...props} />;
+  }
+  return Object.assign(Lazy, { preload });
+}

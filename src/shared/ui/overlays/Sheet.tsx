@@ -1,0 +1,26 @@
+import { Modal, View } from 'react-native';
+
+import type { SheetProps } from '../gestures/SheetPanel';
+import { lazyComponent } from '../layout/lazyComponent';
+import { makeStyles } from '../theme';
+import { OVERLAY } from './overlayProps';
+
+const Panel = lazyComponent(async () => (await import('../gestures')).SheetPanel);
+
+export const preloadSheet = Panel.preload;
+
+/** The app's one bottom sheet. It is open for as long as it is rendered. */
+export function Sheet(props: SheetProps) {
+  const styles = useStyles();
+  return (
+    <Modal {...OVERLAY} aria-label={props.title} onRequestClose={props.onClose}>
+      <View style={styles.scrim}>
+        <Panel {...props} />
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+}));

@@ -1,0 +1,53 @@
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { oncePer } from '@/shared/domain/objects';
+import { requiredContext } from '@/shared/lib/requiredContext';
+
+import { type Colors, palettes } from './colors';
+import { typography } from './typography';
+import { useTextScale } from './useTextScale';
+
+interface Theme {
+  scheme: 'light' | 'dark';
+  colors: Colors;
+  text: ReturnType<typeof typography>;
+  /** Widths that hold text grow by this. */
+  textScale: number;
+  /** The part of that scale which is already in the font sizes. */
+  fontScale: number;
+}
+
+const [ThemeContext, useTheme] = requiredContext<Theme>('Theme');
+export { useTheme };
+
+export function ThemeProvider({
+  scheme,
+  children,
+}: {
+  scheme: Theme['scheme'];
+  children: ReactNode;
+}) {
+  const { layout, font } = useTextScale();
+  const theme = useMemo(
+    () => ({
+      scheme,
+      colors: palettes[scheme],
+      text: typography(font),
+      textScale: layout,
+      fontScale: font,
+    }),
+    [scheme, layout, font],
+  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+/** A hook for styles that depend on the theme. They are built once for each theme. */
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (theme: Theme) => Styles,
+) {
+  const stylesFor = oncePer((theme: Theme) => StyleSheet.create(build(theme)));
+  return function useStyles(): Styles {
+    return stylesFor(useTheme());
+  };
+}
