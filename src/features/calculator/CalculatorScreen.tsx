@@ -1,0 +1,69 @@
+import { Redirect, router } from 'expo-router';
+import Scale from 'lucide-react-native/icons/scale';
+import { useTranslation } from 'react-i18next';
+
+import { SaveButton } from '@/features/deal/actions/SaveButton';
+import { ShareButton } from '@/features/deal/actions/ShareButton';
+import { useDraftEditor, useHasResult } from '@/features/deal/dealEditor';
+import { DealWorkspace } from '@/features/deal/DealWorkspace';
+import { DeskButtons } from '@/features/deal/desk/DeskButtons';
+import { AdBanner } from '@/features/plus/AdBanner';
+import { DEAL_TYPES, type DealType } from '@/shared/domain/deal/fields';
+import { lastUsed } from '@/shared/state/settings';
+import { useAppSelector } from '@/shared/state/store';
+import { Button } from '@/shared/ui/components/Button';
+import { Segmented } from '@/shared/ui/components/Segmented';
+import { Pair } from '@/shared/ui/layout/Row';
+import { Screen } from '@/shared/ui/layout/Screen';
+
+import { ClearButton } from './ClearButton';
+import { useCalculatorVisit } from './useCalculatorVisit';
+
+function CalculatorScreen({ type }: { type: DealType }) {
+  const { t } = useTranslation();
+  const editor = useDraftEditor(type);
+  useCalculatorVisit(editor);
+
+  return (
+    <Screen
+      wide
+      title={t('tabs.calculate')}
+      actions={
+        <Segmented
+          name="type"
+          label={t('deal.type')}
+          values={DEAL_TYPES}
+          labelOf={(choice) => t(`deal.types.${choice}`)}
+          value={type}
+          onChange={(choice) => router.replace(`/calculate/${choice}`)}
+        />
+      }
+    >
+      <DealWorkspace editor={editor}>
+        <SaveButton />
+        <DeskButtons />
+        <Pair>
+          <Button
+            testID="action-leaseOrBuy"
+            kind="secondary"
+            icon={Scale}
+            label={t('compare.leaseOrBuy')}
+            onPress={() => router.push('/calculate/compare')}
+          />
+          <ShareButton />
+        </Pair>
+        <ClearButton />
+        <AdBelowResult />
+      </DealWorkspace>
+    </Screen>
+  );
+}
+
+const AdBelowResult = () => useHasResult() && <AdBanner placement="calculator" />;
+
+export const LoanCalculatorScreen = () => <CalculatorScreen type="loan" />;
+export const LeaseCalculatorScreen = () => <CalculatorScreen type="lease" />;
+
+export const LastUsedCalculator = () => (
+  <Redirect href={`/calculate/${useAppSelector(lastUsed.select).calculator}`} />
+);

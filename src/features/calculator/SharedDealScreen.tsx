@@ -1,0 +1,108 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Calculator from 'lucide-react-native/icons/calculator';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SaveButton } from '@/features/deal/actions/SaveButton';
+import { createDealEditor, type DealEditor, useDraftEditor } from '@/features/deal/dealEditor';
+import { DealWorkspace } from '@/features/deal/DealWorkspace';
+import { DeskButtons } from '@/features/deal/desk/DeskButtons';
+import { openCalculator } from '@/features/deal/openCalculator';
+import { dealToEntries } from '@/shared/domain/deal/dealEntries';
+import { isBlank } from '@/shared/domain/entry/entries';
+import { decodeDeal, type SharedDeal } from '@/shared/domain/scenario/dealLink';
+import { useFormats } from '@/shared/lib/format/useFormats';
+import { BlankSlate } from '@/shared/ui/components/BlankSlate';
+import { Button } from '@/shared/ui/components/Button';
+import { Notice } from '@/shared/ui/components/Notice';
+import { Screen } from '@/shared/ui/layout/Screen';
+import { Scroll } from '@/shared/ui/layout/Scroll';
+import { Dialog } from '@/shared/ui/overlays/Dialog';
+
+export function SharedDealScreen() {
+  const { t } = useTranslation();
+  const code = String(useLocalSearchParams().deal);
+  const shared = useMemo(() => decodeDeal(code), [code]);
+  return (
+    <Screen wide title={t('share.title')} parent="/calculate">
+      {typeof shared === 'string' ? (
+        <Scroll>
+          <BlankSlate
+            icon={Unlink}
+            title={t(`share.${shared}.title`)}
+            message={t(`share.${shared}.message`)}
+          >
+            <Button label={t('app.toCalculator')} onPress={() => router.replace('/calculate')} />
+          </BlankSlate>
+        </Scroll>
+      ) : (
+        <OpenedDeal {...shared} />
+      )}
+    </Screen>
+  );
+}
+
+function OpenedDeal({ name, input }: SharedDeal) {
+  const { t } = useTranslation();
+  const { context } = useFormats();
+  const editor = useMemo(() => createDealEditor(input, context), [input, context]);
+  return (
+    <DealWorkspace
+      editor={editor}
+      aboveForm={
+        <Notice title={name || undefined} message={t('share.notKept')}>
+          <CopyToCalculator editor={editor} />
+        </Notice>
+      }
+    >
+      <SaveButton name={name} />
+      <DeskButtons />
+    </DealWorkspace>
+  );
+}
+
+function CopyToCalculator({ editor: { type, read } }: { editor: DealEditor }) {
+  const { t } = useTranslation();
+  const { context } = useFormats();
+  const draft = useDraftEditor(type).form;
+  const [warning, setWarning] = useState<string>();
+
+  function copy() {
+    draft.update(() => dealToEntries(read().input, context));
+    setWarning(undefined);
+    openCalculator(type);
+  }
+
+  function ask() {
+    const { currency } = read().input;
+    const warnings = [
+      !isBlank(draft.read()) && t(`share.replaces.${type}`),
+      currency !== context.currency &&
+        t('share.otherCurrency', { theirs: currency, yours: context.currency }),
+    ].filter(Boolean);
+    if (warnings.length > 0) setWarning(warnings.join(' '));
+    else copy();
+  }
+
+  return (
+    <>
+      <Button
+        testID="action-openInCalculator"
+        kind="plain"
+        icon={Calculator}
+        label={t('share.open')}
+        onPress={ask}
+      />
+      {warning && (
+        <Dialog
+          title={t('share.replaceTitle')}
+          message={warning}
+          confirmLabel={t('share.replace')}
+          onConfirm={copy}
+          onCancel={() => setWarning(undefined)}
+        />
+      )}
+    </>
+  );
+}

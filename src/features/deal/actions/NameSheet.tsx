@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { nameProblem, tidyName } from '@/shared/domain/scenario/edits';
+import { MAX_NAME_LENGTH } from '@/shared/domain/scenario/scenario';
+import { useTask } from '@/shared/lib/useTask';
+import { Button } from '@/shared/ui/components/Button';
+import { Notice } from '@/shared/ui/components/Notice';
+import { TextField } from '@/shared/ui/form/TextField';
+import { Sheet } from '@/shared/ui/overlays/Sheet';
+
+interface Props {
+  title: string;
+  suggestion: string;
+  /** Resolves to false if the write failed. The sheet then stays open for another try. */
+  onSave: (name: string) => Promise<boolean>;
+  onClose: () => void;
+}
+
+export function NameSheet({ title, suggestion, onSave, onClose }: Props) {
+  const { t } = useTranslation();
+  const [text, setText] = useState(suggestion);
+  const [failed, setFailed] = useState(false);
+  const name = tidyName(text);
+  const problem = nameProblem(name);
+  const [save, busy] = useTask(async () => {
+    if (problem) return;
+    if (await onSave(name)) onClose();
+    else setFailed(true);
+  });
+
+  return (
+    <Sheet title={title} holdOpen={text !== suggestion} onClose={onClose}>
+      <TextField
+        name="name"
+        label={t('save.name')}
+        hint={t('save.nameHint')}
+        error={problem && t(`save.${problem}`, { max: MAX_NAME_LENGTH })}
+        value={text}
+        onChangeText={setText}
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="done"
+        onSubmitEditing={() => save()}
+      />
+      {failed && <Notice tone="error" message={t('common.notSaved')} />}
+      <Button
+        testID="action-confirm"
+        label={t('common.save')}
+        busy={busy}
+        disabled={!!problem}
+        onPress={save}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  DEFAULT_DEPRECIATION_PCT,
+  UNDERWATER_RULES,
+  underwaterOf,
+} from '@/shared/domain/analysis/underwater';
+import type { Deal } from '@/shared/domain/deal/fields';
+import type { LoanResult } from '@/shared/domain/deal/loan';
+import { FormContext, useReading } from '@/shared/lib/form/form';
+import { useFormats } from '@/shared/lib/format/useFormats';
+import { Lines } from '@/shared/ui/charts';
+import { Card } from '@/shared/ui/components/Card';
+import { NumberField } from '@/shared/ui/form/NumberField';
+
+import { useEditor } from '../dealEditor';
+import { useDealWords } from '../useDealWords';
+
+export function UnderwaterChart({ deal, result }: { deal: Deal; result: LoanResult }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const words = useDealWords();
+  const form = useEditor().sideForm('valueLoss', UNDERWATER_RULES);
+  const { values, problems } = useReading(form);
+  const { points, ranges, deepest } = underwaterOf(
+    deal,
+    result,
+    values.depreciationPct ?? DEFAULT_DEPRECIATION_PCT,
+  );
+
+  const spans = ranges.map(({ from, to }) => {
+    if (from === 0)
+      return to === 0 ? t('charts.spans.signing') : t('charts.spans.fromSigning', { to });
+    return from === to ? t('charts.spans.month', { to }) : t('charts.spans.months', { from, to });
+  });
+  const summary = deepest
+    ? t('charts.underwater', {
+        when: words.list(spans),
+        amount: formats.money(deepest.shortfall, deal.currency),
+      })
+    : t('charts.neverUnderwater');
+
+  return (
+    <Card title={t('charts.balanceAndValue')}>
+      <FormContext value={form}>
+        <NumberField
+          name="depreciationPct"
+          label={t('charts.valueLoss')}
+          placeholder={String(DEFAULT_DEPRECIATION_PCT)}
+          hint={t('charts.valueLossHint', { usual: DEFAULT_DEPRECIATION_PCT })}
+        />
+      </FormContext>
+      {!problems.depreciationPct && (
+        <Lines
+          summary={summary}
+          labels={points.map(({ month }) => String(month))}
+          series={[
+            {
+              name: t('charts.balance'),
+              color: 'primary',
+              values: points.map(({ balance }) => balance),
+            },
+            { name: t('charts.carValue'), color: 'teal', values: points.map(({ value }) => value) },
+          ]}
+        />
+      )}
+    </Card>
+  );
+}

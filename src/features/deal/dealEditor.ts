@@ -1,0 +1,82 @@
+import { useMemo, useSyncExternalStore } from 'react';
+
+import { type DealReading, dealToEntries, readDeal } from '@/shared/domain/deal/dealEntries';
+import {
+  DEAL_NUMBERS,
+  type DealChoices,
+  type DealInput,
+  type DealType,
+  withDefaults,
+} from '@/shared/domain/deal/fields';
+import { emptyEntries, type FieldRules, type Reading } from '@/shared/domain/entry/entries';
+import type { EntryContext } from '@/shared/domain/entry/rules';
+import { oncePer } from '@/shared/domain/objects';
+import { createLocalForm, type Form } from '@/shared/lib/form/form';
+import { useFormats } from '@/shared/lib/format/useFormats';
+import { requiredContext } from '@/shared/lib/requiredContext';
+import { createDraftForm, type DraftId } from '@/shared/state/drafts';
+import { selectRebateTax } from '@/shared/state/settings';
+import { useAppSelector, useAppStore } from '@/shared/state/store';
+
+/** One deal being edited: a calculator's draft, a saved scenario or a shared link. */
+export interface DealEditor {
+  type: DealType;
+  form: Form;
+  read(): DealReading;
+  /** A small form that goes with the deal, such as the dealer's quote. */
+  sideForm(id: DraftId, rules: FieldRules): Form;
+}
+
+function createEditor(
+  type: DealType,
+  form: Form,
+  makeSideForm: DealEditor['sideForm'],
+  defaults?: Partial<DealChoices>,
+): DealEditor {
+  const understand = oncePer((reading: Reading) => readDeal(reading, type, defaults));
+  const sideForms: Partial<Record<DraftId, Form>> = {};
+  return {
+    type,
+    form,
+    read: () => understand(form.read()),
+    sideForm: (id, rules) => (sideForms[id] ??= makeSideForm(id, rules)),
+  };
+}
+
+/** A calculator's draft, which follows Settings. */
+export function useDraftEditor(type: DealType): DealEditor {
+  const store = useAppStore();
+  const { context } = useFormats();
+  const rebateTax = useAppSelector(selectRebateTax);
+  return useMemo(() => {
+    const draftForm = (id: DraftId, rules: FieldRules) =>
+      createDraftForm(store, id, rules, context);
+    return createEditor(type, draftForm(type, DEAL_NUMBERS[type]), draftForm, { rebateTax });
+  }, [store, context, type, rebateTax]);
+}
+
+/** A deal that keeps its own currency, unit and tax rules, whatever Settings say. */
+export function createDealEditor(input: DealInput, regional: EntryContext): DealEditor {
+  const context = {
+    ...regional,
+    currency: withDefaults(input).currency,
+    distanceUnit: input.distanceUnit ?? regional.distanceUnit,
+  };
+  const form = createLocalForm(DEAL_NUMBERS[input.type], dealToEntries(input, context));
+  return createEditor(input.type, form, (_, rules) =>
+    createLocalForm(rules, emptyEntries(context)),
+  );
+}
+
+export const [EditorContext, useEditor] = requiredContext<DealEditor>('DealEditor');
+
+export const useDealReading = ({ form, read }: DealEditor): DealReading =>
+  useSyncExternalStore(form.subscribe, read);
+
+/** Renders again when the selected part changes. `select` must not build a new object. */
+export function useDealValue<T>(select: (reading: DealReading) => T): T {
+  const { form, read } = useEditor();
+  return useSyncExternalStore(form.subscribe, () => select(read()));
+}
+
+export const useHasResult = () => useDealValue(({ evaluation }) => evaluation.status === 'ready');

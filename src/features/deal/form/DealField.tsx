@@ -1,0 +1,31 @@
+import type { DealProblem } from '@/shared/domain/deal/evaluate';
+import type { DealNumber } from '@/shared/domain/deal/fields';
+import { NumberField, type NumberFieldProps } from '@/shared/ui/form/NumberField';
+
+import { useDealValue, useEditor } from '../dealEditor';
+import { useDealWords } from '../useDealWords';
+
+type Props = { name: DealNumber } & Pick<NumberFieldProps, 'error' | 'beside'>;
+
+export function DealField(props: Props) {
+  const { type } = useEditor();
+  const words = useDealWords();
+  return (
+    <NumberField
+      {...props}
+      label={words.label(type, props.name)}
+      hint={words.hint(type, props.name)}
+    />
+  );
+}
+
+/** A field that also carries the message of a problem with the deal as a whole. */
+export function BlamedField({ problem, ...field }: Props & { problem: DealProblem['problem'] }) {
+  const words = useDealWords();
+  const error = useDealValue(({ evaluation }) =>
+    evaluation.status === 'impossible' && evaluation.problem === problem
+      ? words.problem(evaluation.deal, evaluation).message
+      : undefined,
+  );
+  return <DealField {...field} error={error} />;
+}

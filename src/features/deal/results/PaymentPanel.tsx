@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormats } from '@/shared/lib/format/useFormats';
+import { ResultPanel } from '@/shared/ui/components/ResultPanel';
+
+import { useDealReading, useEditor } from '../dealEditor';
+import { useDealWords } from '../useDealWords';
+
+export function PaymentPanel() {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const words = useDealWords();
+  const reading = useDealReading(useEditor());
+  const label = words.paymentLabel(reading.input);
+  if (reading.evaluation.status !== 'ready')
+    return <ResultPanel label={label} message={words.obstacle(reading)} />;
+
+  const { deal, result } = reading.evaluation;
+  const [name, amount] =
+    deal.type === 'loan'
+      ? (['totalCost', result.totalCost] as const)
+      : (['dueAtSigning', result.upFront] as const);
+  return (
+    <ResultPanel
+      announced
+      testID="result-payment"
+      label={label}
+      value={formats.money(result.payment, deal.currency)}
+      aside={{
+        testID: `result-${name}`,
+        label: t(`lines.${name}`),
+        value: formats.money(amount, deal.currency),
+      }}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EXTRA_PAYMENT_RULES } from '@/shared/domain/analysis/extraPayments';
+import {
+  type ExtraPayments,
+  type ScheduleAmounts,
+  scheduleOf,
+} from '@/shared/domain/analysis/schedule';
+import { scheduleByYear } from '@/shared/domain/analysis/scheduleTotals';
+import type { PricedDeal } from '@/shared/domain/deal/evaluate';
+import { validValues } from '@/shared/domain/entry/entries';
+import { currencyDecimals, sum } from '@/shared/domain/money';
+import { FormContext, useReading } from '@/shared/lib/form/form';
+import { useFormats } from '@/shared/lib/format/useFormats';
+import { shareCsv } from '@/shared/lib/sharing/csv';
+import { ExportButton } from '@/shared/ui/components/ExportButton';
+import { Table, type TableRow } from '@/shared/ui/components/Table';
+import { Text } from '@/shared/ui/components/Text';
+
+import { useEditor } from '../dealEditor';
+import { ExtraPaymentsCard } from './ExtraPaymentsCard';
+
+export function DealSchedule({ deal, result }: PricedDeal) {
+  const form = useEditor().sideForm('extraPayments', EXTRA_PAYMENT_RULES);
+  const reading = useReading(form);
+  if (result.type === 'lease') return <ScheduleTable deal={deal} result={result} />;
+  const extras = validValues(reading);
+  return (
+    <>
+      <FormContext value={form}>
+        <ExtraPaymentsCard deal={deal} result={result} extras={extras} />
+      </FormContext>
+      {extras && <ScheduleTable deal={deal} result={result} extras={extras} />}
+    </>
+  );
+}
+
+function ScheduleTable({ deal, result, extras }: PricedDeal & { extras?: ExtraPayments }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const [openYear, setOpenYear] = useState<number>();
+  const { type, currency } = deal;
+  const payments = scheduleOf(deal, result, extras);
+
+  const figuresOf = ({ principal, extra, interest, balance }: ScheduleAmounts) =>
+    [sum(principal, extra).toNumber(), interest, balance].map((amount) =>
+      formats.number(amount, currencyDecimals(currency)),
+    );
+  const rows = scheduleByYear(payments, currency).flatMap(
+    ({ year, rows: inYear, ...totals }): TableRow[] => {
+      const expanded = year === openYear;
+      return [
+        {
+          key: `year-${year}`,
+          cells: [t('schedule.year', { year }), ...figuresOf(totals)],
+          strong: true,
+          expanded,
+          onPress: () => setOpenYear(expanded ? undefined : year),
+        },
+        ...(expanded ? inYear : []).map((row) => ({
+          key: String(row.number),
+          cells: [t('schedule.number', { number: row.number }), ...figuresOf(row)],
+        })),
+      ];
+    },
+  );
+
+  return (
+    <>
+      <Table
+        testID="schedule"
+        headers={[
+          t('schedule.when'),
+          t(`schedule.${type}.principal`),
+          t(`schedule.${type}.interest`),
+          t('schedule.balance'),
+        ]}
+        rows={rows}
+      />
+      <Text variant="small" color="muted">
+        {t(`schedule.${type}.note`, {
+          currency,
+          amount: formats.money(payments.at(-1)?.payment ?? 0, currency),
+        })}
+      </Text>
+      <ExportButton
+        testID="action-exportSchedule"
+        label={t('schedule.export')}
+        onExport={() =>
+          shareCsv(
+            t(`schedule.${type}.fileTitle`),
+            payments.map((row) => ({ ...row, currency })),
+          )
+        }
+      />
+    </>
+  );
+}
