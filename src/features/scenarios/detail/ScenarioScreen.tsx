@@ -1,0 +1,102 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NameSheet } from '@/features/deal/actions/NameSheet';
+import { createDealEditor } from '@/features/deal/dealEditor';
+import { DealWorkspace } from '@/features/deal/DealWorkspace';
+import { DeskButtons } from '@/features/deal/desk/DeskButtons';
+import { AdBanner } from '@/features/plus/AdBanner';
+import type { Scenario } from '@/shared/domain/scenario/scenario';
+import { useFormats } from '@/shared/lib/format/useFormats';
+import { useLoad } from '@/shared/state/records/useLoad';
+import { renameScenario } from '@/shared/state/scenarios/editScenario';
+import { scenarioData, selectScenario } from '@/shared/state/scenarios/scenarios';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/shared/state/store';
+import { BlankSlate } from '@/shared/ui/components/BlankSlate';
+import { Button } from '@/shared/ui/components/Button';
+import { IconButton } from '@/shared/ui/components/IconButton';
+import { WhenLoaded } from '@/shared/ui/components/WhenLoaded';
+import { Screen } from '@/shared/ui/layout/Screen';
+import { Scroll } from '@/shared/ui/layout/Scroll';
+
+import { keepInStep } from './keepInStep';
+import { ScenarioActions } from './ScenarioActions';
+import { PhotoStrip } from '../photos/PhotoStrip';
+
+export function ScenarioScreen() {
+  const { t } = useTranslation();
+  const { context } = useFormats();
+  const id = String(useLocalSearchParams().id);
+  const loading = useLoad(scenarioData);
+  const scenario = useAppSelector((state) => selectScenario(state, id));
+
+  return (
+    <Screen
+      wide
+      title={scenario?.name ?? t('scenarios.one')}
+      parent="/scenarios"
+      actions={scenario && <Rename scenario={scenario} />}
+    >
+      <WhenLoaded {...loading}>
+        {scenario ? (
+          <EditableScenario key={id + context.decimalMark} scenario={scenario} />
+        ) : (
+          <Scroll>
+            <BlankSlate
+              icon={SearchX}
+              title={t('scenarios.gone.title')}
+              message={t('scenarios.gone.message')}
+            >
+              <Button
+                label={t('scenarios.toList')}
+                onPress={() => router.dismissTo('/scenarios')}
+              />
+            </BlankSlate>
+          </Scroll>
+        )}
+      </WhenLoaded>
+    </Screen>
+  );
+}
+
+function EditableScenario({ scenario }: { scenario: Scenario }) {
+  const store = useAppStore();
+  const { context } = useFormats();
+  const [editor] = useState(() => createDealEditor(scenario, context));
+  useEffect(() => keepInStep(store, scenario.id, editor), [store, scenario.id, editor]);
+
+  return (
+    <DealWorkspace editor={editor} aboveForm={<PhotoStrip scenario={scenario} />}>
+      <DeskButtons />
+      <ScenarioActions scenario={scenario} />
+      <AdBanner placement="scenario" />
+    </DealWorkspace>
+  );
+}
+
+function Rename({ scenario: { id, name } }: { scenario: Scenario }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        testID="action-rename"
+        icon={Pencil}
+        label={t('scenarios.rename')}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <NameSheet
+          title={t('scenarios.rename')}
+          suggestion={name}
+          onSave={(chosen) => dispatch(renameScenario(id, chosen))}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

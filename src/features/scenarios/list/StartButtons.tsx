@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { DEAL_TYPES } from '@/shared/domain/deal/fields';
+import { Button } from '@/shared/ui/components/Button';
+
+export function StartButtons({ onStart }: { onStart?: () => void }) {
+  const { t } = useTranslation();
+  return DEAL_TYPES.map((type) => (
+    <Button
+      key={type}
+      kind={type === 'loan' ? 'primary' : 'secondary'}
+      label={t(`scenarios.start.${type}`)}
+      onPress={() => {
+        onStart?.();
+        router.navigate(`/calculate/${type}`);
+      }}
+    />
+  ));
+}

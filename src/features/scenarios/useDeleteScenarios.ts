@@ -1,0 +1,25 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Scenario } from '@/shared/domain/scenario/scenario';
+import { deleteScenarios, UNDO_MS } from '@/shared/state/scenarios/editScenario';
+import { useAppDispatch } from '@/shared/state/store';
+import { useToast } from '@/shared/ui/overlays/Toast';
+
+/** Deletes scenarios and offers Undo. */
+export function useDeleteScenarios() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  return useCallback(
+    (doomed: Scenario[]) => {
+      const undo = dispatch(deleteScenarios(doomed.map(({ id }) => id)));
+      toast({
+        message: t('scenarios.deleted', { count: doomed.length, name: doomed[0]?.name }),
+        action: { label: t('common.undo'), onPress: undo },
+        durationMs: UNDO_MS,
+      });
+    },
+    [dispatch, toast, t],
+  );
+}
