@@ -69,7 +69,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: image('favicon') },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {

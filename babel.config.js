@@ -1,4 +1,5 @@
-module.exports = (api) => {
-  api.cache(true);
-  return { presets: ['babel-preset-expo'] };
-};
+module.exports = (api) => ({
+  presets: ['babel-preset-expo'],
+  // Jest runs CommonJS, where import() has to become require().
+  plugins: api.env('test') ? ['@babel/plugin-transform-dynamic-import'] : [],
+});

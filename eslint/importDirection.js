@@ -29,7 +29,7 @@ const featuresApart = (existsSync(featuresFolder) ? readdirSync(featuresFolder) 
   (feature) => ({
     target: `src/features/${feature}`,
     from: 'src/features',
-    except: [feature, ...commonFeatures],
+    except: [...new Set([feature, ...commonFeatures])],
     message: `A feature may use only ${commonFeatures.join(' and ')}.`,
   }),
 );

@@ -1,0 +1,1 @@
+export { CalculateStack as default } from '@/root/navigators';

@@ -1,0 +1,1 @@
+export { LeaseCalculatorScreen as default } from '@/features/calculator/CalculatorScreen';

@@ -1,0 +1,1 @@
+export { LoanCalculatorScreen as default } from '@/features/calculator/CalculatorScreen';

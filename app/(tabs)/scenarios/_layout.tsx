@@ -1,0 +1,3 @@
+export { TabStack as default } from '@/root/navigators';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,1 @@
+export { LastUsedCalculator as default } from '@/features/calculator/CalculatorScreen';

@@ -1,0 +1,72 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ALL_CHOICES, APR } from '@/shared/domain/deal/fields';
+import { rebateTaxOf } from '@/shared/domain/settings';
+import { FormContext } from '@/shared/lib/form/form';
+import { useLocalForm } from '@/shared/lib/form/useLocalForm';
+import { stopAll } from '@/shared/lib/signal';
+import { selectReferenceApr, settings } from '@/shared/state/settings';
+import { useAppStore } from '@/shared/state/store';
+import { Card } from '@/shared/ui/components/Card';
+import { ChoiceField } from '@/shared/ui/form/ChoiceField';
+import { NumberField } from '@/shared/ui/form/NumberField';
+
+import { REGION_NAMES } from './names';
+import { useSettings } from './useSettings';
+
+export function CalculatorSettings() {
+  const { t } = useTranslation();
+  const [current, change] = useSettings();
+  const { region, rebateTaxByRegion } = current;
+  return (
+    <Card title={t('settings.calculators')}>
+      <ChoiceField
+        name="rebateTax"
+        label={t('deal.choices.rebateTax')}
+        hint={t('settings.rebateHint', { region: REGION_NAMES[region] ?? region })}
+        values={ALL_CHOICES.rebateTax}
+        labelOf={(choice) => t(`deal.choiceValues.${choice}`)}
+        value={rebateTaxOf(current)}
+        onChange={(choice) =>
+          change({ rebateTaxByRegion: { ...rebateTaxByRegion, [region]: choice } })
+        }
+      />
+      <ReferenceRate />
+    </Card>
+  );
+}
+
+const RULES = { referenceAprPct: APR };
+
+function ReferenceRate() {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const form = useLocalForm(RULES, settings.select(store.getState()));
+
+  useEffect(() => {
+    let beforeEdit = selectReferenceApr(store.getState());
+    return stopAll([
+      form.fieldFocused.subscribe(() => (beforeEdit = selectReferenceApr(store.getState()))),
+      form.subscribe(() => {
+        // Typing "45" passes through a valid 4, which must not be what stays saved.
+        const { values, problems } = form.read();
+        void store.dispatch(
+          settings.update({
+            referenceAprPct: problems.referenceAprPct ? beforeEdit : values.referenceAprPct,
+          }),
+        );
+      }),
+    ]);
+  }, [form, store]);
+
+  return (
+    <FormContext value={form}>
+      <NumberField
+        name="referenceAprPct"
+        label={t('settings.referenceRate')}
+        hint={t('settings.referenceRateHint')}
+      />
+    </FormContext>
+  );
+}

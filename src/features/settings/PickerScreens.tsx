@@ -1,0 +1,97 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { matcherFor, searchable } from '@/shared/domain/search';
+import { regionalSettings } from '@/shared/domain/settings';
+import { BlankSlate } from '@/shared/ui/components/BlankSlate';
+import { CheckMark } from '@/shared/ui/components/CheckMark';
+import { ListRow } from '@/shared/ui/components/ListRow';
+import { SearchField } from '@/shared/ui/form/SearchField';
+import { List } from '@/shared/ui/layout/List';
+import { goBack, Pinned, Screen } from '@/shared/ui/layout/Screen';
+
+import { CURRENCY_NAMES, REGION_NAMES } from './names';
+import { useSettings } from './useSettings';
+
+export function RegionScreen() {
+  const [{ region }, change] = useSettings();
+  return (
+    <Picker
+      topic="region"
+      names={REGION_NAMES}
+      current={region}
+      onPick={(code) => change(regionalSettings(code))}
+    />
+  );
+}
+
+export function CurrencyScreen() {
+  const [{ currency }, change] = useSettings();
+  return (
+    <Picker
+      topic="currency"
+      names={CURRENCY_NAMES}
+      current={currency}
+      onPick={(code) => change({ currency: code })}
+    />
+  );
+}
+
+interface Props {
+  topic: 'region' | 'currency';
+  names: Record<string, string>;
+  current: string;
+  onPick: (code: string) => void;
+}
+
+function Picker({ topic, names, current, onPick }: Props) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const choices = useMemo(
+    () =>
+      Object.entries(names)
+        .map(([code, name]) => ({ code, name, text: searchable(`${name} ${code}`) }))
+        .sort(
+          (first, second) =>
+            Number(second.code === current) - Number(first.code === current) ||
+            (first.text < second.text ? -1 : 1),
+        ),
+    [names, current],
+  );
+  const matches = matcherFor(query);
+
+  return (
+    <Screen title={t(`settings.${topic}`)} parent="/settings">
+      <Pinned>
+        <SearchField label={t(`settings.search.${topic}`)} value={query} onChangeText={setQuery} />
+      </Pinned>
+      <List
+        data={choices.filter(({ text }) => matches(text))}
+        keyExtractor={({ code }) => code}
+        ItemSeparatorComponent={null}
+        ListEmptyComponent={
+          <BlankSlate
+            icon={SearchX}
+            title={t('common.noMatches.title')}
+            message={t('common.noMatches.message')}
+          />
+        }
+        renderItem={({ item: { code, name } }) => (
+          <ListRow
+            testID={`option-${topic}-${code}`}
+            role="radio"
+            aria-checked={code === current}
+            title={name}
+            detail={code}
+            trailing={<CheckMark checked={code === current} />}
+            onPress={() => {
+              if (code !== current) onPick(code);
+              goBack('/settings');
+            }}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Globe from 'lucide-react-native/icons/globe';
+import { useTranslation } from 'react-i18next';
+
+import { DISTANCE_UNITS } from '@/shared/domain/units';
+import { useFormats } from '@/shared/lib/format/useFormats';
+import { Card } from '@/shared/ui/components/Card';
+import { ListRow } from '@/shared/ui/components/ListRow';
+import { Text } from '@/shared/ui/components/Text';
+import { ChoiceField } from '@/shared/ui/form/ChoiceField';
+
+import { CURRENCY_NAMES, REGION_NAMES } from './names';
+import { useSettings } from './useSettings';
+
+const EXAMPLE_AMOUNT = 123_456;
+
+export function RegionSettings() {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const [{ region, currency, unit }, change] = useSettings();
+  return (
+    <Card dense title={t('settings.regionAndUnits')}>
+      <ListRow
+        testID="action-region"
+        icon={Globe}
+        title={t('settings.region')}
+        detail={REGION_NAMES[region] ?? region}
+        onPress={() => router.push('/settings/region')}
+      />
+      <ListRow
+        testID="action-currency"
+        icon={Banknote}
+        title={t('settings.currency')}
+        detail={`${CURRENCY_NAMES[currency] ?? currency} · ${formats.money(EXAMPLE_AMOUNT)}`}
+        onPress={() => router.push('/settings/currency')}
+      />
+      <ChoiceField
+        name="unit"
+        label={t('settings.unit')}
+        values={DISTANCE_UNITS}
+        labelOf={(choice) => t(`settings.units.${choice}`)}
+        value={unit}
+        onChange={(choice) =>
+          change({ unit: choice, efficiencyUnit: undefined, volumeUnit: undefined })
+        }
+      />
+      <Text variant="small" color="muted">
+        {t('settings.savedDealsKeep')}
+      </Text>
+    </Card>
+  );
+}

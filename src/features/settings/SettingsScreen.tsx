@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import Info from 'lucide-react-native/icons/info';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import { SubscriptionCard } from '@/features/plus/SubscriptionCard';
+import { THEMES } from '@/shared/domain/settings';
+import { useServices } from '@/shared/lib/services/services';
+import { Card } from '@/shared/ui/components/Card';
+import { ListRow } from '@/shared/ui/components/ListRow';
+import { Segmented } from '@/shared/ui/components/Segmented';
+import { Screen } from '@/shared/ui/layout/Screen';
+import { Scroll } from '@/shared/ui/layout/Scroll';
+
+import { CalculatorSettings } from './CalculatorSettings';
+import { RegionSettings } from './RegionSettings';
+import { useSettings } from './useSettings';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const services = useServices();
+  const [{ theme, locale }, change] = useSettings();
+  return (
+    <Screen title={t('tabs.settings')}>
+      <Scroll>
+        <SubscriptionCard />
+        <RegionSettings />
+        <CalculatorSettings key={locale} />
+        <Card title={t('settings.theme')}>
+          <Segmented
+            name="theme"
+            label={t('settings.theme')}
+            values={THEMES}
+            labelOf={(choice) => t(`settings.themes.${choice}`)}
+            value={theme}
+            onChange={(choice) => change({ theme: choice })}
+          />
+        </Card>
+        <Card dense title={t('app.name')}>
+          <ListRow
+            icon={Info}
+            title={t('about.title')}
+            onPress={() => router.push('/settings/about')}
+          />
+          <ListRow
+            icon={ShieldCheck}
+            title={t('legal.privacy.title')}
+            onPress={() => router.push('/privacy')}
+          />
+          <ListRow
+            icon={FileText}
+            title={t('legal.terms.title')}
+            onPress={() => router.push('/terms')}
+          />
+        </Card>
+        {services.SettingsFooter && <services.SettingsFooter />}
+      </Scroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import Fuel from 'lucide-react-native/icons/fuel';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Lock from 'lucide-react-native/icons/lock';
+import Route from 'lucide-react-native/icons/route';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import { useTranslation } from 'react-i18next';
+
+import { paywallFor } from '@/features/plus/PlusOnly';
+import { PAID_TOOLS } from '@/shared/domain/plus/policies';
+import { selectIsPlus } from '@/shared/state/plus/entitlement';
+import { useAppSelector } from '@/shared/state/store';
+import { Button } from '@/shared/ui/components/Button';
+import { Icon } from '@/shared/ui/components/Icon';
+import { Chevron, RowContent } from '@/shared/ui/components/ListRow';
+import { NavyPanel } from '@/shared/ui/components/NavyPanel';
+import { TappableCard } from '@/shared/ui/components/TappableCard';
+import { Text } from '@/shared/ui/components/Text';
+import { Screen } from '@/shared/ui/layout/Screen';
+import { Scroll } from '@/shared/ui/layout/Scroll';
+
+const ICONS = {
+  depreciation: TrendingDown,
+  'fuel-cost': Fuel,
+  'fuel-efficiency': Gauge,
+  distance: Route,
+};
+
+export function ToolsScreen() {
+  const { t } = useTranslation();
+  const isPlus = useAppSelector(selectIsPlus);
+  return (
+    <Screen title={t('tabs.tools')}>
+      <Scroll>
+        {PAID_TOOLS.map((tool) => {
+          const words = t(`tools.list.${tool}`, { returnObjects: true });
+          return (
+            <TappableCard
+              key={tool}
+              testID={`tool-${tool}`}
+              aria-label={isPlus ? undefined : t('tools.locked', words)}
+              onPress={() => router.navigate(isPlus ? `/tools/${tool}` : paywallFor(tool))}
+            >
+              <RowContent
+                icon={ICONS[tool]}
+                {...words}
+                trailing={isPlus ? <Chevron /> : <Icon icon={Lock} color="muted" />}
+              />
+            </TappableCard>
+          );
+        })}
+        {!isPlus && (
+          <NavyPanel>
+            <Text variant="heading" color="onNavy">
+              {t('plus.pitch')}
+            </Text>
+            <Text color="mutedOnNavy">{t('tools.offer')}</Text>
+            <Button
+              kind="onNavy"
+              label={t('tools.seePlans')}
+              onPress={() => router.navigate('/paywall')}
+            />
+          </NavyPanel>
+        )}
+      </Scroll>
+    </Screen>
+  );
+}

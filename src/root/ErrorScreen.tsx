@@ -1,0 +1,34 @@
+import { type ErrorBoundaryProps, router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { BlankSlate } from '@/shared/ui/components/BlankSlate';
+import { Button } from '@/shared/ui/components/Button';
+import { makeStyles } from '@/shared/ui/theme';
+
+export function ErrorScreen({ onRetry, onLeave }: { onRetry: () => void; onLeave?: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <ScrollView contentContainerStyle={styles.page}>
+      <BlankSlate
+        icon={TriangleAlert}
+        title={t('app.error.title')}
+        message={t('app.error.message')}
+      >
+        <Button label={t('common.tryAgain')} onPress={onRetry} />
+        {onLeave && <Button kind="secondary" label={t('app.toCalculator')} onPress={onLeave} />}
+      </BlankSlate>
+    </ScrollView>
+  );
+}
+
+export function RouteErrorScreen({ retry }: ErrorBoundaryProps) {
+  const leave = () => retry().then(() => router.replace('/'));
+  return <ErrorScreen onRetry={retry} onLeave={leave} />;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  page: { flexGrow: 1, justifyContent: 'center', backgroundColor: colors.page },
+}));

@@ -1,0 +1,29 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { useAppStore } from '@/shared/state/store';
+import { fontFiles } from '@/shared/ui/theme';
+
+import { ErrorScreen } from './ErrorScreen';
+import { loadForLaunch, runWhileOpen } from './lifecycle';
+
+/** Holds the splash screen until the few records that the first screen needs have been read. */
+export function Launch({ children }: { children: ReactNode }) {
+  const store = useAppStore();
+  const [loaded, setLoaded] = useState<boolean>();
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  // A browser redraws text when its font arrives; a phone doesn't.
+  const settled = loaded !== undefined && (Platform.OS === 'web' || fontsLoaded || !!fontError);
+
+  const load = useCallback(() => void store.dispatch(loadForLaunch()).then(setLoaded), [store]);
+  useEffect(load, [load]);
+  useEffect(() => (loaded ? runWhileOpen(store) : undefined), [loaded, store]);
+  useEffect(() => {
+    if (settled) hideSplash();
+  }, [settled]);
+
+  if (!settled) return null;
+  return loaded ? children : <ErrorScreen onRetry={load} />;
+}

@@ -1,0 +1,51 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { Provider } from 'react-redux';
+
+import { fuelUnitsOf } from '@/shared/domain/settings';
+import { useAppearance } from '@/shared/lib/device/useAppearance';
+import { createFormats } from '@/shared/lib/format/formats';
+import { FormatsContext } from '@/shared/lib/format/useFormats';
+import { i18n } from '@/shared/lib/i18n';
+import { type Services, ServicesContext } from '@/shared/lib/services/services';
+import { settings } from '@/shared/state/settings';
+import { createAppStore, useAppSelector } from '@/shared/state/store';
+import { KeyboardHost } from '@/shared/ui/keyboard/keyboard';
+import { ToastProvider } from '@/shared/ui/overlays/Toast';
+import { ThemeProvider } from '@/shared/ui/theme';
+
+import { Launch } from './Launch';
+
+export function Providers({ services, children }: { services: Services; children: ReactNode }) {
+  const [store] = useState(() => createAppStore(services));
+  return (
+    <ServicesContext value={services}>
+      <Provider store={store}>
+        <I18nextProvider i18n={i18n}>
+          <FollowSettings>
+            <ToastProvider>
+              <KeyboardHost>
+                <Launch>{children}</Launch>
+              </KeyboardHost>
+            </ToastProvider>
+          </FollowSettings>
+        </I18nextProvider>
+      </Provider>
+    </ServicesContext>
+  );
+}
+
+function FollowSettings({ children }: { children: ReactNode }) {
+  const current = useAppSelector(settings.select);
+  const { locale, currency, unit, theme } = current;
+  const { efficiencyUnit, volumeUnit } = fuelUnitsOf(current);
+  const formats = useMemo(
+    () => createFormats(locale, { currency, distanceUnit: unit, efficiencyUnit, volumeUnit }),
+    [locale, currency, unit, efficiencyUnit, volumeUnit],
+  );
+  return (
+    <ThemeProvider scheme={useAppearance(theme)}>
+      <FormatsContext value={formats}>{children}</FormatsContext>
+    </ThemeProvider>
+  );
+}

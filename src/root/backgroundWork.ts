@@ -1,0 +1,16 @@
+import { recoverInterruptedPhotos } from '@/shared/state/scenarios/addPhotos';
+import { sweepPhotos } from '@/shared/state/scenarios/photoFiles';
+import { scenarioData } from '@/shared/state/scenarios/scenarios';
+import type { AppStore } from '@/shared/state/store';
+
+async function tidyPhotos({ dispatch }: AppStore) {
+  if (!(await dispatch(scenarioData.load()))) return;
+  await dispatch(recoverInterruptedPhotos());
+  await dispatch(sweepPhotos());
+}
+
+/** Work that can wait until the first screen is up. Returns how to stop it. */
+export function startBackgroundWork(store: AppStore): () => void {
+  void tidyPhotos(store);
+  return () => undefined;
+}

@@ -1,0 +1,48 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo } from 'react';
+
+import { keysOf } from '@/shared/domain/objects';
+import { useTheme } from '@/shared/ui/theme';
+
+import { TAB_ICONS, TabBar } from './TabBar';
+
+const NO_HEADER = { headerShown: false };
+
+export function RootNavigator() {
+  const { scheme, colors } = useTheme();
+  const theme = useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.page } };
+  }, [scheme, colors]);
+
+  return (
+    <ThemeProvider value={theme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <Stack screenOptions={NO_HEADER}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="paywall" options={{ animation: 'fade' }} />
+      </Stack>
+    </ThemeProvider>
+  );
+}
+
+export const TabsNavigator = () => (
+  <Tabs screenOptions={NO_HEADER} backBehavior="history" tabBar={(props) => <TabBar {...props} />}>
+    {keysOf(TAB_ICONS).map((name) => (
+      <Tabs.Screen key={name} name={name} />
+    ))}
+  </Tabs>
+);
+
+export const TabStack = () => <Stack screenOptions={NO_HEADER} />;
+
+/** The two calculators are one screen to the user, so neither slides in over the other. */
+export const CalculateStack = () => (
+  <Stack screenOptions={NO_HEADER}>
+    <Stack.Screen name="index" />
+    <Stack.Screen name="loan" options={{ animation: 'none' }} />
+    <Stack.Screen name="lease" options={{ animation: 'none' }} />
+  </Stack>
+);
