@@ -4,11 +4,16 @@ import { Directory, File, Paths } from 'expo-file-system';
 export function fileFolder(folderName: string) {
   const fileOf = (name: string) => new File(Paths.document, folderName, name);
 
+  async function put(name: string, bytes: Uint8Array, append: boolean): Promise<void> {
+    new Directory(Paths.document, folderName).create({ idempotent: true });
+    fileOf(name).write(bytes, { append });
+  }
+
   return {
-    async write(name: string, bytes: Uint8Array): Promise<void> {
-      new Directory(Paths.document, folderName).create({ idempotent: true });
-      fileOf(name).write(bytes);
-    },
+    write: (name: string, bytes: Uint8Array) => put(name, bytes, false),
+
+    /** Costs the same however long the file is, and makes the file if there is none. */
+    append: (name: string, bytes: Uint8Array) => put(name, bytes, true),
 
     async read(name: string): Promise<Uint8Array | undefined> {
       const file = fileOf(name);
