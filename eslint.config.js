@@ -30,6 +30,8 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
     },
   },
+  // Only the app's bundler inlines these.
+  { files: ['{server,scripts,bench}/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   importDirection,
   hermes,
   {

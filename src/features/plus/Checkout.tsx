@@ -10,7 +10,7 @@ import { Button } from '@/shared/ui/components/Button';
 import { Notice } from '@/shared/ui/components/Notice';
 import { Text } from '@/shared/ui/components/Text';
 import { Spinner } from '@/shared/ui/components/WhenLoaded';
-import { Pair } from '@/shared/ui/layout/Row';
+import { Row } from '@/shared/ui/layout/Row';
 
 import { ManageButton } from './ManageButton';
 import { PlanChoice } from './PlanChoice';
@@ -85,7 +85,7 @@ export function Checkout({
           </Text>
         </>
       )}
-      <Pair>
+      <Row wrap centered>
         <Button
           testID="action-restore"
           kind="plain"
@@ -94,7 +94,7 @@ export function Checkout({
           onPress={() => buyOrRestore()}
         />
         <ManageButton billing={billing} />
-      </Pair>
+      </Row>
     </>
   );
 }

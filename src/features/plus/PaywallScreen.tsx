@@ -56,7 +56,7 @@ export function PaywallScreen() {
         <Text variant="small" color="muted" align="center">
           {t('plus.alwaysFree')}
         </Text>
-        <Row wrap style={styles.links}>
+        <Row wrap centered>
           <Button
             kind="plain"
             role="link"
@@ -77,5 +77,4 @@ export function PaywallScreen() {
 
 const styles = StyleSheet.create({
   pitch: { gap: space.sm },
-  links: { justifyContent: 'center' },
 });

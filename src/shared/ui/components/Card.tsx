@@ -40,5 +40,5 @@ export const useCardStyles = makeStyles(({ colors }) => ({
   },
   accent: { borderTopWidth: size.accentLine, borderTopColor: colors.teal },
   dense: { gap: space.sm },
-  selected: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  selected: { borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
 }));

@@ -24,10 +24,16 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+const IN_BROWSER = Platform.OS === 'web';
+
 // The library's input throws on blur in a browser, where no keyboard needs avoiding.
 const inputs = {
-  Input: (Platform.OS === 'web' ? TextInput : BottomSheetTextInput) as InputComponent,
+  Input: (IN_BROWSER ? TextInput : BottomSheetTextInput) as InputComponent,
 };
+
+// A browser would scroll the library's container to reach a field that takes focus while the sheet
+// slides in. A detached sheet's container doesn't scroll, and neither does one that only clips.
+const CLIPPED: object = { overflow: 'clip' };
 
 export function SheetPanel({ title, holdOpen, onClose, children }: SheetProps) {
   const { t } = useTranslation();
@@ -35,7 +41,7 @@ export function SheetPanel({ title, holdOpen, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const margin = Math.max(0, (useWindowDimensions().width - size.column) / 2);
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView style={[styles.root, IN_BROWSER && CLIPPED]}>
       <View
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => !holdOpen}
@@ -47,10 +53,11 @@ export function SheetPanel({ title, holdOpen, onClose, children }: SheetProps) {
         accessibilityLabel={null}
         topInset={insets.top + space.xl}
         style={{ marginHorizontal: margin }}
+        detached={IN_BROWSER}
         backgroundComponent={Background}
         handleComponent={Handle}
         enablePanDownToClose={!holdOpen}
-        enableContentPanningGesture={Platform.OS !== 'web'}
+        enableContentPanningGesture={!IN_BROWSER}
         keyboardBlurBehavior="restore"
         onClose={onClose}
       >

@@ -9,8 +9,8 @@ interface Props extends ViewProps {
   gap?: keyof typeof space;
 }
 
-export const Row = ({ gap = 'md', wrap, style, ...rest }: Props & { wrap?: boolean }) => (
-  <View {...rest} style={[styles.row, gaps[gap], wrap && styles.wrap, style]} />
+export const Row = ({ gap = 'md', wrap, centered, style, ...rest }: Props & { wrap?: boolean; centered?: boolean }) => (
+  <View {...rest} style={[styles.row, gaps[gap], wrap && styles.wrap, centered && styles.centered, style]} />
 );
 
 export const Column = ({ gap = 'md', style, ...rest }: Props) => (
@@ -32,6 +32,7 @@ const gaps = StyleSheet.create(mapValues(space, (gap) => ({ gap })));
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
+  centered: { justifyContent: 'center' },
 });
 
 const usePairStyles = makeStyles(({ textScale }) => ({
