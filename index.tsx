@@ -1,12 +1,12 @@
 import { registerRootComponent } from 'expo';
 
 import { Root } from '@/root/Root';
+import { syncServerAt } from '@/root/syncServerAt';
 import type { Services } from '@/shared/lib/services/services';
-import { createHttpSyncService } from '@/shared/lib/sync/httpSyncService';
 
 const syncUrl = process.env.EXPO_PUBLIC_SYNC_URL;
 
 // A store's billing and an ad vendor are added here: see docs/billing-and-ads.md.
-const services: Services = { sync: syncUrl ? createHttpSyncService(syncUrl) : undefined };
+const services: Services = { sync: syncUrl ? syncServerAt(syncUrl) : undefined };
 
 registerRootComponent(() => <Root services={services} />);

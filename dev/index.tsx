@@ -8,11 +8,18 @@ import { registerRootComponent } from 'expo';
 import { createLocalBilling } from './billing/localBilling';
 import { PlaceholderAd } from './billing/PlaceholderAd';
 import { readSwitches } from './panel/switches';
+import { WithCodeStrip } from './sync/CodeStrip';
+import { createDevSync } from './sync/devSync';
 
 const services: Services = {
   billing: createLocalBilling(readSwitches),
   AdSlot: PlaceholderAd,
+  sync: createDevSync(process.env.EXPO_PUBLIC_SYNC_URL),
   SettingsFooter: lazyComponent(async () => (await import('./panel/DevPanel')).DevPanel),
 };
 
-registerRootComponent(() => <Root services={services} />);
+registerRootComponent(() => (
+  <WithCodeStrip>
+    <Root services={services} />
+  </WithCodeStrip>
+));

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import 'react-native-gesture-handler/jestSetup';
 
 import { disk } from './memoryFileSystem';
+import { keychain } from './memorySecureStore';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -30,6 +31,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 jest.mock('expo-file-system', () => require('./memoryFileSystem'));
+jest.mock('expo-secure-store', () => require('./memorySecureStore'));
+jest.mock('expo-network', () => require('./network'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
@@ -44,5 +47,6 @@ jest.mock('expo-localization', () => ({
 beforeEach(async () => {
   await AsyncStorage.clear();
   disk.clear();
+  keychain.clear();
   jest.clearAllMocks();
 });

@@ -1,19 +1,22 @@
+import { isLive } from '@/shared/domain/scenario/scenario';
 import { type AccountTally, applyBatch, type RevisedRecord } from '@/shared/domain/sync/applyBatch';
 import { buildSyncReply, readSyncRequest } from '@/shared/domain/sync/exchange';
 import { checkPhoto, checkPhotoFits } from '@/shared/domain/sync/photoRules';
 
-export type MemoryAccount = ReturnType<typeof createMemoryAccount>;
-
 /** One account's scenarios and photos, under the same rules as the server's. */
-export function createMemoryAccount(id: string) {
-  const rows = new Map<string, RevisedRecord>();
+export function createMemoryAccount(id: string, earlierRows: RevisedRecord[] = []) {
+  const rows = new Map(earlierRows.map((row) => [row.record.id, row]));
   const photos = new Map<string, Uint8Array>();
-  let tally: AccountTally = { revision: 0, liveCount: 0 };
+  let tally: AccountTally = {
+    revision: earlierRows.reduce((last, { revision }) => Math.max(last, revision), 0),
+    liveCount: earlierRows.filter(({ record }) => isLive(record)).length,
+  };
 
   const records = () => [...rows.values()].map(({ record }) => record);
 
   return {
     id,
+    rows: () => [...rows.values()],
 
     sync(body: unknown, now: number) {
       const { seen, changes } = readSyncRequest(body, { id, ...tally }, now);

@@ -10,12 +10,16 @@ const randomDigits = (length: number, base: number) =>
 
 export const randomId = () => [8, 4, 4, 4, 12].map((length) => randomDigits(length, 16)).join('-');
 
+export type TokenEntry = [token: string, { email: string; lastUsedAt: number }];
+
 /** Codes and tokens, with the server's lifetimes and limits. */
-export function createMemorySignIn(now: () => number) {
+export function createMemorySignIn(now: () => number, earlierTokens: TokenEntry[] = []) {
   const codes = new Map<string, { code: string; triesLeft: number; issuedAt: number[] }>();
-  const tokens = new Map<string, { email: string; lastUsedAt: number }>();
+  const tokens = new Map(earlierTokens);
 
   return {
+    tokens: () => [...tokens],
+
     issueCode(email: string) {
       const recent = codes.get(email)?.issuedAt.filter((at) => now() - at < codeWindowMs) ?? [];
       if (recent.length >= codesPerWindow) throw new Refusal('too_many_codes');

@@ -1,3 +1,4 @@
+import type { RevisedRecord } from '@/shared/domain/sync/applyBatch';
 import {
   codeRequestSchema,
   photoAddressSchema,
@@ -6,12 +7,19 @@ import {
 import { parseOrRefuse, Refusal } from '@/shared/domain/sync/refusal';
 import { SyncError, type SyncService } from '@/shared/lib/sync/syncService';
 
-import { createMemoryAccount, type MemoryAccount } from './memoryAccount';
-import { createMemorySignIn, randomId } from './memorySignIn';
+import { createMemoryAccount } from './memoryAccount';
+import { createMemorySignIn, randomId, type TokenEntry } from './memorySignIn';
 
 const SLOW_MS = 3000;
 
+/** Sign-ins and scenarios. Codes and photos are left out. */
+interface Snapshot {
+  tokens: TokenEntry[];
+  accounts: { email: string; id: string; rows: RevisedRecord[] }[];
+}
+
 interface Options {
+  startFrom?: Snapshot;
   /** Read at each call. `unauthorized` answers 401 to every call that carries a token. */
   getSwitches?: () => { slow?: boolean; offline?: boolean; unauthorized?: boolean };
   /** Stands in for the mail. */
@@ -26,10 +34,13 @@ const overTheWire = <T>(value: T) => JSON.parse(JSON.stringify(value)) as T;
 export function createMemorySyncService({
   getSwitches = () => ({}),
   onCode,
+  startFrom,
   now = Date.now,
-}: Options): SyncService {
-  const signIn = createMemorySignIn(now);
-  const accounts = new Map<string, MemoryAccount>();
+}: Options): SyncService & { snapshot(): Snapshot } {
+  const signIn = createMemorySignIn(now, startFrom?.tokens);
+  const accounts = new Map(
+    startFrom?.accounts.map(({ email, id, rows }) => [email, createMemoryAccount(id, rows)]),
+  );
 
   function accountOf(email: string) {
     const account = accounts.get(email) ?? createMemoryAccount(randomId());
@@ -54,6 +65,11 @@ export function createMemorySyncService({
     });
 
   return {
+    snapshot: () => ({
+      tokens: signIn.tokens(),
+      accounts: [...accounts].map(([email, { id, rows }]) => ({ email, id, rows: rows() })),
+    }),
+
     requestCode: (typedEmail) =>
       call(() => {
         const { email } = parseOrRefuse(codeRequestSchema, { email: typedEmail });

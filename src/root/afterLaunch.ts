@@ -10,7 +10,10 @@ export { AboutScreen } from '@/features/settings/AboutScreen';
 export { PrivacyScreen, TermsScreen } from '@/features/settings/LegalScreens';
 export { CurrencyScreen, RegionScreen } from '@/features/settings/PickerScreens';
 export { SettingsScreen } from '@/features/settings/SettingsScreen';
+export { SignInScreen } from '@/features/settings/sync/SignInScreen';
 export * from '@/features/tools/screens';
+export { createHttpSyncService } from '@/shared/lib/sync/httpSyncService';
+export { startSync } from '@/shared/state/sync/startSync';
 
 export { startBackgroundWork } from './backgroundWork';
 export { NotFoundScreen } from './NotFoundScreen';

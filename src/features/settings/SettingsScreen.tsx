@@ -15,6 +15,7 @@ import { Scroll } from '@/shared/ui/layout/Scroll';
 
 import { CalculatorSettings } from './CalculatorSettings';
 import { RegionSettings } from './RegionSettings';
+import { SyncCard } from './sync/SyncCard';
 import { useSettings } from './useSettings';
 
 export function SettingsScreen() {
@@ -25,6 +26,7 @@ export function SettingsScreen() {
     <Screen title={t('tabs.settings')}>
       <Scroll>
         <SubscriptionCard />
+        <SyncCard />
         <RegionSettings />
         <CalculatorSettings key={locale} />
         <Card title={t('settings.theme')}>

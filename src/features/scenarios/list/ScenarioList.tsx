@@ -17,6 +17,7 @@ import { List } from '@/shared/ui/layout/List';
 import { Pinned } from '@/shared/ui/layout/Screen';
 
 import { ScenarioCard } from './ScenarioCard';
+import { usePullToSync } from './usePullToSync';
 
 interface Props {
   scenarios: Scenario[];
@@ -29,6 +30,7 @@ export function ScenarioList({ scenarios, selectedIds, onToggle }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { sortOrder } = useAppSelector(lastUsed.select);
+  const refreshControl = usePullToSync();
   const [sorting, setSorting] = useState(false);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
@@ -38,6 +40,7 @@ export function ScenarioList({ scenarios, selectedIds, onToggle }: Props) {
     () => (
       <List
         data={searchScenarios(sorted, query)}
+        refreshControl={refreshControl}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <ScenarioCard
@@ -57,7 +60,7 @@ export function ScenarioList({ scenarios, selectedIds, onToggle }: Props) {
         }
       />
     ),
-    [sorted, query, selectedIds, onToggle, t],
+    [sorted, query, selectedIds, onToggle, refreshControl, t],
   );
 
   return (

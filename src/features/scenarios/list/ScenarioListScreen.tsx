@@ -17,11 +17,13 @@ import { Sheet } from '@/shared/ui/overlays/Sheet';
 import { ScenarioList } from './ScenarioList';
 import { SelectionBar } from './SelectionBar';
 import { StartButtons } from './StartButtons';
+import { usePullToSync } from './usePullToSync';
 
 export function ScenarioListScreen() {
   const { t } = useTranslation();
   const loading = useLoad(scenarioData);
   const saved = useAppSelector(selectScenarios);
+  const refreshControl = usePullToSync();
   const [adding, setAdding] = useState(false);
   const [selectedIds, setSelectedIds] = useState<string[]>();
   const toggle = useCallback(
@@ -64,7 +66,7 @@ export function ScenarioListScreen() {
             )}
           </>
         ) : (
-          <Scroll>
+          <Scroll refreshControl={refreshControl}>
             <BlankSlate
               icon={Layers}
               title={t('scenarios.none.title')}

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { type ScenarioRecord, scenarioRecordSchema } from '../scenario/scenario';
+import type { ScenarioRecord } from '../scenario/scenario';
 
 export const emailSchema = z
   .string()
@@ -10,7 +10,7 @@ export const emailSchema = z
   .pipe(z.string().email('Must be an email address'));
 
 /** People type or paste a code in groups. */
-const codeSchema = z
+export const codeSchema = z
   .string()
   .max(64)
   .transform((code) => code.normalize('NFKC').replace(/[\s-]/g, ''));
@@ -41,10 +41,13 @@ const rejectionSchema = z.object({
 });
 export type Rejection = z.infer<typeof rejectionSchema>;
 
+/** The app reads each record by itself, so that one from a newer version holds up no other. */
+const unreadRecordSchema: z.ZodType<{ id: string }> = z.object({ id: z.string() }).passthrough();
+
 export const syncReplySchema = z.object({
   cursor: z.string(),
   more: z.boolean(),
-  records: z.array(scenarioRecordSchema),
+  records: z.array(unreadRecordSchema),
   rejected: z.array(rejectionSchema),
   serverTime: z.string().datetime(),
 });

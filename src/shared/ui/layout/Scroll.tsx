@@ -1,14 +1,17 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { KeyboardScrollView } from '../keyboard/keyboard';
 import { space } from '../theme';
 
 /** A screen's scrolling body. It keeps the focused field above the keyboard. */
-export function Scroll({ children }: { children: ReactNode }) {
+export function Scroll({
+  children,
+  refreshControl,
+}: Pick<ScrollViewProps, 'children' | 'refreshControl'>) {
   return (
     <KeyboardScrollView
       keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
       style={styles.scroll}
       contentContainerStyle={styles.content}
     >

@@ -1,1 +1,93 @@
-export const sync = {};
+export const sync = {
+  sync: {
+    title: 'Sync',
+    switch: 'Sync across devices',
+    switchDetail: 'Your deals and their photos, on phone and tablet. Free.',
+    account: 'Account',
+    syncNow: 'Sync now',
+    syncing: 'Syncing…',
+    never: 'Not synced yet',
+    lastSynced: 'Last synced {{time}}',
+    waiting_one: '{{count}} change waiting',
+    waiting_other: '{{count}} changes waiting',
+    unavailable: 'Sync unavailable',
+    unavailableBecause: 'Sync unavailable. {{reason}}',
+    staysHere: '{{reason}} Your deals stay on this device.',
+    problems: {
+      noServer:
+        'This edition of Tallylane has no sync service. To move deals to another device, use a backup.',
+      signedOut: 'You aren’t signed in.',
+      unauthorized: 'Your sign-in has ended. Please sign in again.',
+      unreachable: 'The server can’t be reached. Check your connection.',
+      timeout: 'The server took too long to answer. Check your connection.',
+      rateLimited: 'There were too many requests. Try again in a few minutes.',
+      server: 'The server has a problem. Try again shortly.',
+      invalid: 'The server didn’t accept the request. Check for an update to Tallylane.',
+      tooLarge: 'The server didn’t accept a request of this size.',
+      storage: 'This device couldn’t save. Free some storage, then try again.',
+    },
+    rejected: {
+      title_one: '“{{name}}” wasn’t synced',
+      title_other: '{{count}} deals weren’t synced, such as “{{name}}”',
+      deleted: 'Deleted deal',
+      account_full: 'An account holds up to {{limit}} deals. Delete some, then sync again.',
+      too_large: 'It is too large to sync, and stays on this device.',
+      invalid_record: 'The server didn’t accept it. It stays on this device.',
+      future_stamp: 'Check this device’s date and time, then sync again.',
+    },
+    unreadable_one:
+      'One deal was saved by a newer Tallylane. It is safe in your account. Update the app to sync it.',
+    unreadable_other:
+      '{{count}} deals were saved by a newer Tallylane. They are safe in your account. Update the app to sync them.',
+    photos: {
+      failed_one: 'One photo wasn’t uploaded',
+      failed_other: '{{count}} photos weren’t uploaded',
+      kept_one: 'It is still on this device.',
+      kept_other: 'They are still on this device.',
+      noRoom: 'An account holds {{total}} of photos, each up to {{each}}. Remove some, then retry.',
+      retry: 'Retry',
+    },
+    signOut: 'Sign out',
+    signedOut: 'Signed out. Your deals stay on this device.',
+    deleteAccount: {
+      action: 'Delete account',
+      title: 'Delete your account?',
+      message:
+        'This erases {{email}} from the server for good, with its deals and photos, and signs out every device. Deals already on your devices stay there.',
+      done: 'Account deleted. Your deals stay on this device.',
+    },
+  },
+  signIn: {
+    title: 'Sign in',
+    emailTitle: 'No password needed',
+    emailDetail: 'We’ll email you a code. Use the same address on each device.',
+    email: 'Email address',
+    emailHint: 'A new address gets a free account.',
+    send: 'Send code',
+    codeTitle: 'Check your email',
+    codeDetail: 'We sent a code to {{email}}.',
+    code: '{{digits}}-digit code',
+    codeHint:
+      'It works once, for {{minutes}} minutes. If it isn’t there, look in your spam folder.',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way. Earlier ones no longer work.',
+    changeEmail: 'Change address',
+    done: 'Signed in. Sync is on.',
+    errors: {
+      email: 'Enter an email address, such as name@example.com.',
+      code: 'Enter the {{digits}} digits from the email.',
+      invalid_code: 'That code is wrong or no longer works. Check it, or send a new one.',
+      address_refused: 'Mail can’t be delivered to this address. Check the spelling.',
+      too_many_codes: 'This address has had {{codes}} codes in the last hour. Try again later.',
+      mail_unavailable: 'The email couldn’t be sent. Try again shortly.',
+    },
+    otherAccount: {
+      title: 'Upload to a different account?',
+      message_one:
+        'This device last synced with another account. Signing in uploads its deal and any photos to {{email}}.',
+      message_other:
+        'This device last synced with another account. Signing in uploads its {{count}} deals and any photos to {{email}}.',
+      confirm: 'Upload',
+    },
+  },
+};

@@ -1,0 +1,129 @@
+import { router, useNavigation } from 'expo-router';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SIGN_IN_LIMITS } from '@/shared/domain/sync/limits';
+import { codeSchema, type Session } from '@/shared/domain/sync/protocol';
+import type { SyncService } from '@/shared/lib/sync/syncService';
+import { useTask } from '@/shared/lib/useTask';
+import { selectScenarios } from '@/shared/state/scenarios/scenarios';
+import { useAppSelector, useAppStore } from '@/shared/state/store';
+import { revokeToken, selectNeedsConsent, signIn } from '@/shared/state/sync/signIn';
+import { Button } from '@/shared/ui/components/Button';
+import { Card } from '@/shared/ui/components/Card';
+import { RowContent } from '@/shared/ui/components/ListRow';
+import { TextField } from '@/shared/ui/form/TextField';
+import { Pair } from '@/shared/ui/layout/Row';
+import { Dialog } from '@/shared/ui/overlays/Dialog';
+import { useToast } from '@/shared/ui/overlays/Toast';
+
+import { useSignInError } from './useSignInError';
+
+const { codeDigits: digits, codeLifeMs } = SIGN_IN_LIMITS;
+const WHOLE_CODE = new RegExp(`^\\d{${digits}}$`);
+
+interface Props {
+  service: SyncService;
+  email: string;
+  onBack: () => void;
+}
+
+export function CodeStep({ service, email, onBack }: Props) {
+  const { t } = useTranslation();
+  const { dispatch, getState } = useAppStore();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const dealCount = useAppSelector(selectScenarios).length;
+  const [typed, setTyped] = useState('');
+  const [awaitingConsent, setAwaitingConsent] = useState<Session>();
+  const { error, setError, explain } = useSignInError();
+
+  function edit(text: string) {
+    setTyped(text);
+    setError(undefined);
+  }
+
+  function finish(session: Session) {
+    setAwaitingConsent(undefined);
+    return dispatch(signIn(email, session)).then(() => {
+      toast({ message: t('signIn.done') });
+      if (navigation.isFocused()) router.dismissTo('/settings');
+    }, explain);
+  }
+
+  const [submit, submitting] = useTask(async () => {
+    const code = codeSchema.safeParse(typed).data ?? '';
+    // A slip that is caught here costs none of the code's few tries.
+    if (!WHOLE_CODE.test(code)) return setError(t('signIn.errors.code', { digits }));
+    setError(undefined);
+    const session = await service.redeemCode(email, code).catch(explain);
+    if (!session) return;
+    if (selectNeedsConsent(getState(), session)) setAwaitingConsent(session);
+    else await finish(session);
+  });
+
+  const [resend, resending] = useTask(() =>
+    service.requestCode(email).then(() => {
+      edit('');
+      toast({ message: t('signIn.resent') });
+    }, explain),
+  );
+
+  return (
+    <>
+      <Card>
+        <RowContent
+          icon={MailCheck}
+          title={t('signIn.codeTitle')}
+          detail={t('signIn.codeDetail', { email })}
+        />
+        <TextField
+          autoFocus
+          name="code"
+          label={t('signIn.code', { digits })}
+          hint={t('signIn.codeHint', { minutes: codeLifeMs / 60_000 })}
+          error={error}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          value={typed}
+          onChangeText={edit}
+          onSubmitEditing={submit}
+        />
+        <Button
+          testID="action-submitCode"
+          label={t('signIn.title')}
+          busy={submitting}
+          onPress={submit}
+        />
+      </Card>
+      <Pair>
+        <Button
+          testID="action-resendCode"
+          kind="plain"
+          label={t('signIn.resend')}
+          busy={resending}
+          onPress={resend}
+        />
+        <Button
+          testID="action-changeEmail"
+          kind="plain"
+          label={t('signIn.changeEmail')}
+          onPress={onBack}
+        />
+      </Pair>
+      {awaitingConsent && (
+        <Dialog
+          title={t('signIn.otherAccount.title')}
+          message={t('signIn.otherAccount.message', { count: dealCount, email })}
+          confirmLabel={t('signIn.otherAccount.confirm')}
+          onConfirm={() => finish(awaitingConsent)}
+          onCancel={() => {
+            dispatch(revokeToken(awaitingConsent.token));
+            onBack();
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/shared/lib/services/services';
+import { useLoad } from '@/shared/state/records/useLoad';
+import { useAppSelector } from '@/shared/state/store';
+import { syncAccount, syncData } from '@/shared/state/sync/account';
+import { Card } from '@/shared/ui/components/Card';
+import { SwitchRow } from '@/shared/ui/components/SwitchRow';
+import { WhenLoaded } from '@/shared/ui/components/WhenLoaded';
+
+import { useSettings } from '../useSettings';
+import { AccountActions } from './AccountActions';
+import { LeftBehind } from './LeftBehind';
+import { SyncStatus } from './SyncStatus';
+import { Unavailable } from './Unavailable';
+
+export function SyncCard() {
+  const { t } = useTranslation();
+  const { sync } = useServices();
+  const [{ syncEnabled }, change] = useSettings();
+  const loading = useLoad(syncData);
+  const { signedIn, email } = useAppSelector(syncAccount.select);
+  const connected = sync && signedIn;
+
+  return (
+    <Card dense title={t('sync.title')} testID="sync-card">
+      <SwitchRow
+        testID="switch-sync"
+        icon={RefreshCw}
+        title={t('sync.switch')}
+        detail={t('sync.switchDetail')}
+        value={syncEnabled}
+        onChange={(on) => change({ syncEnabled: on })}
+      />
+      {syncEnabled && (
+        <WhenLoaded {...loading}>
+          {connected ? (
+            <>
+              <SyncStatus />
+              <LeftBehind />
+            </>
+          ) : (
+            <Unavailable reason={sync ? 'signedOut' : 'noServer'} />
+          )}
+        </WhenLoaded>
+      )}
+      {connected && <AccountActions email={email} />}
+    </Card>
+  );
+}

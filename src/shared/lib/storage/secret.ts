@@ -1,0 +1,11 @@
+import * as SecureStore from 'expo-secure-store';
+
+// A backup that is restored to another phone doesn't bring it along.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+/** One text in the phone's secure store. */
+export const secret = (key: string) => ({
+  read: () => SecureStore.getItemAsync(key, OPTIONS),
+  write: (text: string) => SecureStore.setItemAsync(key, text, OPTIONS),
+  remove: () => SecureStore.deleteItemAsync(key, OPTIONS),
+});

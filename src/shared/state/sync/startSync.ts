@@ -1,0 +1,79 @@
+import { addNetworkStateListener } from 'expo-network';
+
+import { watchForeground } from '@/shared/lib/device/foreground';
+import { stopAll } from '@/shared/lib/signal';
+import { forgetSession } from '@/shared/lib/sync/savedSession';
+import type { SyncService } from '@/shared/lib/sync/syncService';
+
+import { selectSyncActive, syncAccount, syncData } from './account';
+import { selectSendable } from './queue';
+import { openSession } from './session';
+import { selectSyncRequested, selectSyncStatus, sessionEnded, syncRequested } from './status';
+import { scenarios } from '../scenarios/scenarios';
+import type { AppStore, RootState } from '../store';
+
+/** Changes made together go in one call. */
+const AFTER_CHANGE_MS = 300;
+
+/** `select` runs on every keystroke, so it must only look a value up. */
+function watch<T>(store: AppStore, select: (state: RootState) => T, onChange: (value: T) => void) {
+  let last = select(store.getState());
+  return store.subscribe(() => {
+    const value = select(store.getState());
+    if (value !== last) onChange((last = value));
+  });
+}
+
+function syncOnCues(store: AppStore, service: SyncService) {
+  const session = openSession(store, service);
+  let pause: ReturnType<typeof setTimeout> | undefined;
+  const sendChanges = () => selectSendable(store.getState()).length > 0 && session.sync();
+  const network = addNetworkStateListener(({ isConnected }) => isConnected && session.sync());
+  session.sync();
+
+  return stopAll([
+    watch(store, scenarios.selectTable, () => {
+      clearTimeout(pause);
+      pause = setTimeout(sendChanges, AFTER_CHANGE_MS);
+    }),
+    watch(store, selectSyncRequested, (requested) => requested && session.syncEverything()),
+    watchForeground((inForeground) => inForeground && session.syncEverything()),
+    () => network.remove(),
+    () => clearTimeout(pause),
+    session.close,
+  ]);
+}
+
+/** Syncs whenever the switch is on and an account is signed in. Returns how to stop. */
+export function startSync(store: AppStore): () => void {
+  const service = store.dispatch((_dispatch, _getState, { services }) => services.sync);
+  if (!service) return () => undefined;
+
+  let stopSession = selectSyncActive(store.getState()) ? syncOnCues(store, service) : undefined;
+  const stopWatching = watch(store, selectSyncActive, (active) => {
+    stopSession?.();
+    stopSession = active ? syncOnCues(store, service) : undefined;
+    if (!active) store.dispatch(sessionEnded());
+  });
+
+  void store.dispatch(syncData.load()).then((loaded) => {
+    // The iOS keychain outlives an uninstall, so a new install may find an old token.
+    if (loaded && !syncAccount.select(store.getState()).signedIn) void forgetSession();
+  });
+
+  return stopAll([stopWatching, () => stopSession?.()]);
+}
+
+/** Resolves once the records have synced, or else to the reason. Photos follow in their own time. */
+export async function syncNow(store: AppStore) {
+  if (!(await store.dispatch(syncData.load()))) return 'storage';
+  if (!selectSyncActive(store.getState())) return 'signedOut';
+  store.dispatch(syncRequested());
+  await new Promise<void>((resolve) => {
+    const stop = watch(store, selectSyncRequested, () => {
+      stop();
+      resolve();
+    });
+  });
+  return selectSyncStatus(store.getState()).problem;
+}
