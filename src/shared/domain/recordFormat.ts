@@ -10,7 +10,7 @@ export interface RecordFormat<T> {
 
 const envelope = z.object({ version: z.number().int().min(1), data: z.unknown() });
 
-const versionOf = (format: RecordFormat<unknown>) => 1 + (format.migrations?.length ?? 0);
+export const versionOf = (format: RecordFormat<unknown>) => 1 + (format.migrations?.length ?? 0);
 
 export const encodeRecord = <T>(format: RecordFormat<T>, data: T): string =>
   JSON.stringify({ version: versionOf(format), data });

@@ -1,3 +1,4 @@
+import { str as crc32 } from 'crc-32';
 import { z } from 'zod/v3';
 
 import { dealInputSchema } from './scenario';
@@ -13,10 +14,7 @@ const MAX_LENGTH = 4096;
 const payloadSchema = z.tuple([z.string(), dealInputSchema]);
 
 /** Catches a link that was cut short or mistyped, which could otherwise pass for another deal. */
-const checksumOf = (text: string): string =>
-  [...text]
-    .reduce((sum, character) => (sum * 131 + character.charCodeAt(0)) % 2_147_483_647, 1)
-    .toString(36);
+const checksumOf = (text: string): string => (crc32(text) >>> 0).toString(36);
 
 /** The part of a link that carries the deal: version, checksum and figures, safe in any address. */
 export function encodeDeal({ name, input }: SharedDeal): string {

@@ -58,11 +58,11 @@ export function selectScenario(state: RootState, id: string): Scenario | undefin
 export const selectMayAddScenario = (state: RootState): boolean =>
   mayAddScenario(selectScenarios(state).length, selectIsPlus(state));
 
+export const correctedNow = (state: RootState): number =>
+  Date.now() + serverClock.select(state).aheadMs;
+
 export const nextStamp = (state: RootState, id: string): string =>
-  stampAfter(
-    scenarios.selectById(state, id)?.record.updatedAt,
-    Date.now() + serverClock.select(state).aheadMs,
-  );
+  stampAfter(scenarios.selectById(state, id)?.record.updatedAt, correctedNow(state));
 
 /** Stores changes made on this device, and queues them for sync. */
 export const saveChanged = (...records: ScenarioRecord[]) =>

@@ -9,8 +9,17 @@ interface Props extends ViewProps {
   gap?: keyof typeof space;
 }
 
-export const Row = ({ gap = 'md', wrap, centered, style, ...rest }: Props & { wrap?: boolean; centered?: boolean }) => (
-  <View {...rest} style={[styles.row, gaps[gap], wrap && styles.wrap, centered && styles.centered, style]} />
+export const Row = ({
+  gap = 'md',
+  wrap,
+  centered,
+  style,
+  ...rest
+}: Props & { wrap?: boolean; centered?: boolean }) => (
+  <View
+    {...rest}
+    style={[styles.row, gaps[gap], wrap && styles.wrap, centered && styles.centered, style]}
+  />
 );
 
 export const Column = ({ gap = 'md', style, ...rest }: Props) => (

@@ -1,1 +1,52 @@
-export const backup = {};
+export const backup = {
+  backup: {
+    title: 'Your data',
+    save: 'Back up everything',
+    saveDetail: 'Deals, photos, fill-ups, trips and settings, in one file',
+    restore: 'Restore from a backup',
+    restoreDetail: 'Adds what is missing, and removes nothing',
+    working: 'Working…',
+    fileTitle: 'Tallylane backup {{day}}',
+    notMade: 'The backup couldn’t be made. Free some storage, then try again.',
+    tooMuch:
+      'This is more than the 1 GB that a backup can hold. Remove some photos or trips first.',
+    confirm: {
+      title: 'Restore this backup?',
+      message: 'Nothing on this device is removed. The backup brings:',
+      action: 'Restore',
+    },
+    adds: {
+      scenarios_one: '{{count}} deal',
+      scenarios_other: '{{count}} deals',
+      updatedScenarios_one: 'Later changes to {{count}} deal you have',
+      updatedScenarios_other: 'Later changes to {{count}} deals you have',
+      photos_one: '{{count}} photo',
+      photos_other: '{{count}} photos',
+      fillUps_one: '{{count}} fill-up',
+      fillUps_other: '{{count}} fill-ups',
+      trips_one: '{{count}} trip',
+      trips_other: '{{count}} trips',
+      settings: 'Its settings, in place of yours',
+    },
+    nothingNew: 'Everything in that backup is already here.',
+    restored: 'The backup was restored.',
+    partlyRestored:
+      'Not all of the backup could be saved. Free some storage, then restore it again.',
+    problems: {
+      notABackup: 'That file isn’t a Tallylane backup. Nothing was changed.',
+      cutOff:
+        'That backup is cut off: its end is missing. Copy or download it again. Nothing was changed.',
+      damaged: 'That backup is damaged. Nothing was changed.',
+      newer:
+        'That backup is from a newer version of Tallylane. Update the app first. Nothing was changed.',
+      tooLarge: 'That file is too large: a backup holds up to 1 GB unpacked. Nothing was changed.',
+      unreadable: 'That file couldn’t be opened. Nothing was changed.',
+    },
+    setAside: {
+      title: 'Unreadable items',
+      detail_one: 'One item was set aside, exactly as it was found.',
+      detail_other: '{{count}} items were set aside, exactly as they were found.',
+      export: 'Export them',
+    },
+  },
+};
