@@ -2,6 +2,7 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import type { Services } from '@/shared/lib/services/services';
+import '@/shared/lib/trips/locationTask';
 
 import { Providers } from './Providers';
 

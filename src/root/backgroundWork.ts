@@ -2,6 +2,7 @@ import { recoverInterruptedPhotos } from '@/shared/state/scenarios/addPhotos';
 import { sweepPhotos } from '@/shared/state/scenarios/photoFiles';
 import { scenarioData } from '@/shared/state/scenarios/scenarios';
 import type { AppStore } from '@/shared/state/store';
+import { startTripRecording } from '@/shared/state/trips/tripRecording';
 
 async function tidyPhotos({ dispatch }: AppStore) {
   if (!(await dispatch(scenarioData.load()))) return;
@@ -12,5 +13,5 @@ async function tidyPhotos({ dispatch }: AppStore) {
 /** Work that can wait until the first screen is up. Returns how to stop it. */
 export function startBackgroundWork(store: AppStore): () => void {
   void tidyPhotos(store);
-  return () => undefined;
+  return startTripRecording(store);
 }

@@ -27,3 +27,8 @@ export const tripSchema = z.object({
 export type Trip = z.infer<typeof tripSchema>;
 
 export const tripDistanceM = (trip: Trip): number => trip.correctedDistanceM ?? trip.distanceM;
+
+export const METRES_PER_KM = 1000;
+
+export const tripMinutes = ({ startedAt, endedAt = startedAt }: Trip): number =>
+  Math.round((Date.parse(endedAt) - Date.parse(startedAt)) / 60_000);

@@ -1,12 +1,16 @@
+import { z } from 'zod/v3';
+
 import { oncePer } from '@/shared/domain/objects';
 import { monthlyTotals } from '@/shared/domain/trips/monthlyTotals';
 import { type Trip, tripSchema } from '@/shared/domain/trips/trip';
+import { tripPoints } from '@/shared/lib/trips/tripPoints';
 
 import { defineCollection } from '../records/collection';
 import type { Table } from '../records/recordsSlice';
-import type { RootState } from '../store';
+import { defineSingleRecord } from '../records/singleRecord';
+import type { AppThunk, RootState } from '../store';
 
-export { tripPoints } from '@/shared/lib/trips/tripPoints';
+export { tripPoints };
 
 /** Finished trips, without their points. */
 export const trips = defineCollection({ name: 'trip', schema: tripSchema });
@@ -14,3 +18,19 @@ export const trips = defineCollection({ name: 'trip', schema: tripSchema });
 const monthsOf = oncePer((table: Table<Trip>) => monthlyTotals(Object.values(table)));
 
 export const selectTripMonths = (state: RootState) => monthsOf(trips.selectTable(state));
+
+export const deleteTrip =
+  (id: string): AppThunk<Promise<unknown>> =>
+  async (dispatch, _, { storage, writes }) => {
+    await dispatch(trips.remove(id));
+    // The points go only once the record has, on this try or a later one.
+    return writes.now(`points.${id}`, async () => {
+      await storage.write(trips.format, id, undefined);
+      await tripPoints.remove(id);
+    });
+  };
+
+export const batteryWarning = defineSingleRecord<{ seen: boolean }>(
+  { name: 'batteryWarning', schema: z.object({ seen: z.boolean() }) },
+  () => ({ seen: false }),
+);

@@ -1,4 +1,9 @@
+import { fuel } from './fuel';
+import { trips } from './trips';
+
 export const tools = {
+  ...fuel,
+  ...trips,
   tools: {
     list: {
       depreciation: { title: 'Depreciation', detail: 'What the car is worth, year by year' },
@@ -12,5 +17,33 @@ export const tools = {
     locked: '{{title}}. {{detail}}. Locked: needs Tallylane Plus.',
     offer: 'All four tools, unlimited scenarios and no ads.',
     seePlans: 'See plans',
+    discard: {
+      title: 'Discard your changes?',
+      message: 'What you changed here hasn’t been saved.',
+      confirmLabel: 'Discard',
+    },
+  },
+  depreciation: {
+    vehicle: 'The vehicle',
+    method: 'Method',
+    methods: { straightLine: 'Straight line', reducingBalance: 'Reducing balance' },
+    methodHints: {
+      straightLine: 'It loses the same amount every year.',
+      reducingBalance: 'It loses the same share of what is left, so most goes early.',
+    },
+    fields: {
+      cost: 'Purchase cost',
+      salvage: 'Salvage value',
+      years: 'Years',
+      ratePct: 'Yearly rate',
+    },
+    salvageHint: 'The least it will be worth',
+    salvageAboveCost: 'This can’t be more than the cost, {{cost}}.',
+    answer: { straightLine: 'Loses each year', reducingBalance: 'Loses in year 1' },
+    finalValue_one: 'After {{count}} year',
+    finalValue_other: 'After {{count}} years',
+    chart: 'Value by year',
+    summary: 'From {{cost}} to {{value}} by the end of year {{years}}, a loss of {{loss}}.',
+    columns: { year: 'Year', loss: 'Loss', accumulated: 'Total loss', value: 'Value' },
   },
 };

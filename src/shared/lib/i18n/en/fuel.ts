@@ -1,0 +1,71 @@
+export const fuel = {
+  fuel: {
+    units: 'Units',
+    efficiencyUnit: 'Efficiency in',
+    volumeUnit: 'Fuel sold in',
+    volumeUnits: { l: 'Litres', galUs: 'US gal', galUk: 'UK gal' },
+    costPer: { mi: 'Cost per mile', km: 'Cost per km' },
+  },
+  fuelCost: {
+    driving: 'Your driving',
+    fields: {
+      distancePerDay: 'Distance per day',
+      efficiency: 'Efficiency',
+      fuelPrice: 'Fuel price',
+    },
+    useAverage: 'Use your average, {{efficiency}}',
+    monthly: 'Fuel each month',
+    budget: 'Your fuel budget',
+    periods: { daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
+    basis: 'For driving every day: a week is 7 days, a year 365, and a month a twelfth of that.',
+  },
+  fillUps: {
+    add: 'Add a fill-up',
+    edit: 'Edit fill-up',
+    none: 'No fill-ups yet',
+    average: 'Average',
+    noAverage: {
+      noFillUps:
+        'Fill the tank and note the odometer. The next full tank shows what your car really uses.',
+      onlyPartial: 'Only partial fills so far. A figure needs two full tanks.',
+      oneFull: 'One more full tank gives your first figure.',
+      allLeftOut: 'No figure yet. It needs two full tanks with no missed fill-up between them.',
+    },
+    noInterval: {
+      partial: 'Partial fill, counted with the next full tank',
+      firstFull: 'First full tank, the starting point',
+      missed: 'Left out, because a fill-up was missed',
+      noDistance: 'Left out, because the odometer didn’t rise',
+    },
+    interval: '{{distance}} on {{fuel}}',
+    trend: {
+      title: 'Trend in {{unit}}',
+      each: 'Each full tank',
+      summary: 'Over the last {{count}} full tanks, the best was {{best}} and the worst {{worst}}.',
+    },
+    fields: {
+      date: 'Date',
+      odometer: 'Odometer',
+      fuelAmount: 'Fuel added',
+      price: 'Price (optional)',
+      fullTank: 'Tank',
+    },
+    fullTank: { true: 'Full tank', false: 'Partial fill' },
+    missedBefore: 'I missed a fill-up before this one',
+    lastReading: 'Last: {{reading}}',
+    total: 'Total: {{cost}}',
+    problems: {
+      noDate: 'Enter the day, month and full year.',
+      futureDate: 'This day hasn’t come yet.',
+      odometer: 'Enter the odometer reading.',
+      fuelAmount: 'Enter how much fuel you added.',
+      belowPrevious: 'Must be above {{reading}}, the reading on {{date}}.',
+      aboveNext: 'Must be below {{reading}}, the reading on {{date}}.',
+      sameOdometer: 'The fill-up on {{date}} already has the reading {{reading}}.',
+    },
+    delete: {
+      title: 'Delete this fill-up?',
+      message: 'Your figures will be worked out again without it.',
+    },
+  },
+};

@@ -1,0 +1,82 @@
+import type { TripPoint } from '@/shared/domain/trips/fix';
+import {
+  isOpen,
+  type Recording,
+  type RecordingChange,
+  recordingSchema,
+} from '@/shared/domain/trips/recording';
+
+import { createRecordStorage } from '../storage/recordStorage';
+import { takingTurns } from '../takingTurns';
+import { tripPoints } from './tripPoints';
+
+export const RECORDING_FORMAT = { name: 'recording', schema: recordingSchema };
+export const RECORDING_ID = 'current';
+
+type Listener = (recording: Recording | undefined) => void;
+
+const storage = createRecordStorage();
+const inTurn = takingTurns();
+const listeners = new Set<Listener>();
+
+/** What has yet to be written. After a failed write, the trip carries on from here. */
+let unsaved: { recording: Recording; points: TripPoint[] } | undefined;
+
+const read = async (): Promise<Recording | undefined> =>
+  unsaved?.recording ??
+  (await storage.read(RECORDING_FORMAT, [RECORDING_ID])).records[RECORDING_ID];
+
+async function flush() {
+  if (!unsaved) return;
+  const { recording, points } = unsaved;
+  await storage.write(RECORDING_FORMAT, RECORDING_ID, recording);
+  if (points.length > 0) await tripPoints.append(recording.id, points);
+  unsaved = undefined;
+}
+
+async function replace(recording: Recording | undefined) {
+  await flush();
+  await storage.write(RECORDING_FORMAT, RECORDING_ID, recording);
+  listeners.forEach((listener) => listener(recording));
+}
+
+/**
+ * The trip in progress. It lives in storage, since the location task runs with no screen or store.
+ * The task and the screens take turns here, so a late batch of fixes can't undo Stop.
+ */
+export const recorder = {
+  read: () => inTurn(read),
+
+  /** Rejects for as long as something can't be written. */
+  flush: () => inTurn(flush),
+
+  begin: (recording: Recording) =>
+    inTurn(async () => {
+      if (await read()) throw new Error('The previous trip has yet to be stored');
+      await replace(recording);
+    }),
+
+  /** Does nothing unless a trip is open. A write that fails is made up for by the next. */
+  apply: (change: RecordingChange) =>
+    inTurn(async () => {
+      const before = await read();
+      if (!before || !isOpen(before)) return before;
+      const { recording, points = [] } = change(before, Date.now());
+      if (recording === before) return before;
+      unsaved = { recording, points: unsaved?.points ?? [] };
+      unsaved.points.push(...points);
+      await flush().catch(() => undefined);
+      listeners.forEach((listener) => listener(recording));
+      return recording;
+    }),
+
+  forget: (id: string) =>
+    inTurn(async () => {
+      if ((await read())?.id === id) await replace(undefined);
+    }),
+
+  subscribe(listener: Listener): () => void {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  },
+};
