@@ -9,7 +9,10 @@ import { useTranslation } from 'react-i18next';
 import { paywallFor } from '@/features/plus/PlusOnly';
 import { PAID_TOOLS } from '@/shared/domain/plus/policies';
 import { selectIsPlus } from '@/shared/state/plus/entitlement';
+import { useLoad } from '@/shared/state/records/useLoad';
 import { useAppSelector } from '@/shared/state/store';
+import { selectIsRecording } from '@/shared/state/trips/recordingState';
+import { tripRecording } from '@/shared/state/trips/tripRecording';
 import { Button } from '@/shared/ui/components/Button';
 import { Icon } from '@/shared/ui/components/Icon';
 import { Chevron, RowContent } from '@/shared/ui/components/ListRow';
@@ -29,22 +32,28 @@ const ICONS = {
 export function ToolsScreen() {
   const { t } = useTranslation();
   const isPlus = useAppSelector(selectIsPlus);
+  useLoad(tripRecording);
+  const recording = useAppSelector(selectIsRecording);
   return (
     <Screen title={t('tabs.tools')}>
       <Scroll>
         {PAID_TOOLS.map((tool) => {
           const words = t(`tools.list.${tool}`, { returnObjects: true });
+          // A trip that is recording can be stopped even after a lapse.
+          const live = tool === 'distance' && recording;
+          const open = isPlus || live;
           return (
             <TappableCard
               key={tool}
               testID={`tool-${tool}`}
-              aria-label={isPlus ? undefined : t('tools.locked', words)}
-              onPress={() => router.navigate(isPlus ? `/tools/${tool}` : paywallFor(tool))}
+              aria-label={open ? undefined : t('tools.locked', words)}
+              onPress={() => router.navigate(open ? `/tools/${tool}` : paywallFor(tool))}
             >
               <RowContent
                 icon={ICONS[tool]}
                 {...words}
-                trailing={isPlus ? <Chevron /> : <Icon icon={Lock} color="muted" />}
+                detail={live ? t('trips.recordingNow') : words.detail}
+                trailing={open ? <Chevron /> : <Icon icon={Lock} color="muted" />}
               />
             </TappableCard>
           );

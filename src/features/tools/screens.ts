@@ -1,1 +1,5 @@
+export { DepreciationScreen } from './depreciation/DepreciationScreen';
+export { DistanceScreen } from './distance/DistanceScreen';
+export { FuelCostScreen } from './fuel/FuelCostScreen';
+export { FuelEfficiencyScreen } from './fuel/FuelEfficiencyScreen';
 export { ToolsScreen } from './ToolsScreen';

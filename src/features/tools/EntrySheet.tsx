@@ -1,0 +1,81 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTask } from '@/shared/lib/useTask';
+import { Button } from '@/shared/ui/components/Button';
+import { Notice } from '@/shared/ui/components/Notice';
+import { Pair } from '@/shared/ui/layout/Row';
+import { Dialog } from '@/shared/ui/overlays/Dialog';
+import { Sheet } from '@/shared/ui/overlays/Sheet';
+
+interface Props {
+  title: string;
+  /** Closing would lose something, so it asks first. */
+  unsaved?: boolean;
+  /** Resolves to whether the write succeeded, or gives nothing while the form isn't valid. */
+  onSave: () => Promise<boolean> | undefined;
+  deletion?: { title: string; message: string; onDelete: () => unknown };
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The sheet for adding or editing one entry of a log: a fill-up or a trip. */
+export function EntrySheet({ title, unsaved, onSave, deletion, onClose, children }: Props) {
+  const { t } = useTranslation();
+  const [failed, setFailed] = useState(false);
+  const [question, setQuestion] = useState<'discard' | 'delete'>();
+  const stay = () => setQuestion(undefined);
+  const [save, busy] = useTask(async () => {
+    const saved = await onSave();
+    if (saved) onClose();
+    else setFailed(saved === false);
+  });
+
+  return (
+    <Sheet
+      title={title}
+      holdOpen={unsaved}
+      onClose={unsaved ? () => setQuestion('discard') : onClose}
+    >
+      {children}
+      {failed && <Notice tone="error" message={t('common.notSaved')} />}
+      <Pair>
+        {deletion && (
+          <Button
+            testID="action-delete"
+            kind="softDanger"
+            label={t('common.delete')}
+            onPress={() => setQuestion('delete')}
+          />
+        )}
+        <Button
+          testID={question ? undefined : 'action-confirm'}
+          label={t('common.save')}
+          busy={busy}
+          onPress={save}
+        />
+      </Pair>
+      {question === 'discard' && (
+        <Dialog
+          destructive
+          {...t('tools.discard', { returnObjects: true })}
+          onConfirm={onClose}
+          onCancel={stay}
+        />
+      )}
+      {question === 'delete' && deletion && (
+        <Dialog
+          destructive
+          title={deletion.title}
+          message={deletion.message}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => {
+            deletion.onDelete();
+            onClose();
+          }}
+          onCancel={stay}
+        />
+      )}
+    </Sheet>
+  );
+}

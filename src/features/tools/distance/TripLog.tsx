@@ -1,0 +1,73 @@
+import Route from 'lucide-react-native/icons/route';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Trip } from '@/shared/domain/trips/trip';
+import { tripRow } from '@/shared/domain/trips/tripRow';
+import { useFormats } from '@/shared/lib/format/useFormats';
+import { shareCsv } from '@/shared/lib/sharing/csv';
+import { loadedTogether } from '@/shared/state/records/collection';
+import { useLoad } from '@/shared/state/records/useLoad';
+import { useAppSelector } from '@/shared/state/store';
+import { selectIsRecording, selectRecording } from '@/shared/state/trips/recordingState';
+import { tripRecording } from '@/shared/state/trips/tripRecording';
+import { batteryWarning, selectTripMonths, trips } from '@/shared/state/trips/trips';
+import { BlankSlate } from '@/shared/ui/components/BlankSlate';
+import { ExportButton } from '@/shared/ui/components/ExportButton';
+import { Notice } from '@/shared/ui/components/Notice';
+import { WhenLoaded } from '@/shared/ui/components/WhenLoaded';
+
+import { LogPanes } from '../LogPanes';
+import { AccessNotice } from './AccessNotice';
+import { LiveTrip } from './LiveTrip';
+import { StartTrip } from './StartTrip';
+import { MonthHeading, TripCard } from './TripRows';
+import { TripSheet } from './TripSheet';
+
+const tripData = loadedTogether(tripRecording, trips, batteryWarning);
+
+export function TripLog() {
+  const { t } = useTranslation();
+  const { context } = useFormats();
+  const loading = useLoad(tripData);
+  const months = useAppSelector(selectTripMonths);
+  const recording = useAppSelector(selectIsRecording);
+  const hasGap = useAppSelector((state) => selectRecording(state)?.meter.hasGap);
+  const [opened, setOpened] = useState<Trip>();
+  const rows = useMemo(() => months.flatMap((month) => [month, ...month.trips]), [months]);
+
+  function exportTrips() {
+    const oldestFirst = months.flatMap((month) => month.trips).reverse();
+    return shareCsv(
+      t('trips.title'),
+      oldestFirst.map((trip) => tripRow(trip, context.distanceUnit)),
+    );
+  }
+
+  return (
+    <WhenLoaded {...loading}>
+      <LogPanes
+        answer={recording ? <LiveTrip /> : <StartTrip />}
+        summary={
+          <>
+            <AccessNotice />
+            {hasGap && <Notice message={t('trips.gap')} />}
+            {rows.length > 0 && <ExportButton onExport={exportTrips} />}
+          </>
+        }
+        data={rows}
+        keyExtractor={(row) => ('month' in row ? row.month : row.id)}
+        getItemType={(row) => ('month' in row ? 'month' : 'trip')}
+        renderItem={({ item }) =>
+          'month' in item ? <MonthHeading {...item} /> : <TripCard trip={item} onOpen={setOpened} />
+        }
+        ListEmptyComponent={
+          recording ? null : (
+            <BlankSlate icon={Route} {...t('trips.none', { returnObjects: true })} />
+          )
+        }
+      />
+      {opened && <TripSheet trip={opened} onClose={() => setOpened(undefined)} />}
+    </WhenLoaded>
+  );
+}

@@ -1,0 +1,47 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type FillUp, fillUpCost } from '@/shared/domain/fuel/fillUp';
+import type { Interval, LogEntry } from '@/shared/domain/fuel/intervals';
+import { useFormats } from '@/shared/lib/format/useFormats';
+
+import { EntryCard } from '../EntryCard';
+import { useToolWords } from '../useToolWords';
+
+interface Props {
+  entry: LogEntry;
+  onOpen: (fillUp: FillUp) => void;
+}
+
+export const FillUpCard = memo(function FillUpCard({ entry, onOpen }: Props) {
+  const { t } = useTranslation();
+  const { money, context } = useFormats();
+  const words = useToolWords();
+  const { fillUp, interval, reason } = entry;
+  const paid = fillUpCost(fillUp);
+
+  function describe({ distanceKm, litres, cost }: Interval) {
+    const driven = t('fillUps.interval', {
+      distance: words.distance(distanceKm),
+      fuel: words.volume(litres),
+    });
+    return cost
+      ? `${driven} · ${words.costPerDistance(cost)}/${t(`units.${context.distanceUnit}`)}`
+      : driven;
+  }
+
+  return (
+    <EntryCard
+      testID="fill-up-row"
+      title={words.day(fillUp.date)}
+      figure={interval && words.efficiency(interval.kmPerLitre)}
+      facts={[
+        words.distance(fillUp.odometer),
+        words.volume(fillUp.fuelAmount),
+        paid !== undefined && money(paid, fillUp.currency),
+      ]}
+      note={interval ? describe(interval) : t(`fillUps.noInterval.${reason}`)}
+      onPress={() => onOpen(fillUp)}
+    />
+  );
+});
