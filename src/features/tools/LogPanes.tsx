@@ -1,5 +1,5 @@
 import type { FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { List } from '@/shared/ui/layout/List';
@@ -16,12 +16,22 @@ interface Props<Item> extends FlashListProps<Item> {
 
 /** A log and its summary: one list on a phone, side by side on a tablet. */
 export function LogPanes<Item>({ answer, summary, ...list }: Props<Item>) {
-  const pinned = <Pinned>{answer}</Pinned>;
+  // A new entry starts the list afresh, so that it is at the top for a screen reader as well.
+  const length = list.data?.length ?? 0;
+  const [seen, setSeen] = useState({ length, additions: 0 });
+  if (length !== seen.length)
+    setSeen({ length, additions: seen.additions + Number(length > seen.length) });
+
+  const pinned = answer && <Pinned>{answer}</Pinned>;
   if (useWindowDimensions().width < size.twoPanes) {
     return (
       <>
         {pinned}
-        <List {...list} ListHeaderComponent={<Column style={styles.header}>{summary}</Column>} />
+        <List
+          key={seen.additions}
+          {...list}
+          ListHeaderComponent={<Column style={styles.header}>{summary}</Column>}
+        />
       </>
     );
   }
@@ -32,7 +42,7 @@ export function LogPanes<Item>({ answer, summary, ...list }: Props<Item>) {
         <Scroll>{summary}</Scroll>
       </View>
       <View style={[styles.pane, styles.second]}>
-        <List {...list} />
+        <List key={seen.additions} {...list} />
       </View>
     </View>
   );
@@ -42,5 +52,5 @@ const styles = StyleSheet.create({
   header: { paddingBottom: space.md },
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
-  second: { marginLeft: -space.md, marginTop: -space.xs },
+  second: { marginLeft: -space.md },
 });

@@ -11,16 +11,20 @@ import { Button } from '@/shared/ui/components/Button';
 import { ResultPanel } from '@/shared/ui/components/ResultPanel';
 
 import { useToolWords } from '../useToolWords';
+import type { Cooldown } from './useCooldown';
 
 const TICK_MS = 5000;
 
 /** The trip that is recording, and its Stop button. Only this renders again on each fix. */
-export function LiveTrip() {
+export function LiveTrip({ cooldown }: { cooldown?: Cooldown }) {
   const { t } = useTranslation();
   const words = useToolWords();
   const dispatch = useAppDispatch();
   const recording = useAppSelector(selectRecording);
-  const [stop, busy] = useTask(() => dispatch(stopTrip()));
+  const [stop, busy] = useTask(() => {
+    cooldown?.begin();
+    return dispatch(stopTrip());
+  });
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), TICK_MS);
@@ -43,6 +47,7 @@ export function LiveTrip() {
         icon={Square}
         label={t('trips.stop')}
         busy={busy}
+        disabled={cooldown?.active}
         onPress={stop}
       />
     </>

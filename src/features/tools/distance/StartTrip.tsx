@@ -14,9 +14,10 @@ import { Dialog } from '@/shared/ui/overlays/Dialog';
 import { useToast } from '@/shared/ui/overlays/Toast';
 
 import { useToolWords } from '../useToolWords';
+import type { Cooldown } from './useCooldown';
 
 /** This month's total and the Start button, which warns about the battery the first time. */
-export function StartTrip() {
+export function StartTrip({ cooldown }: { cooldown: Cooldown }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const words = useToolWords();
@@ -27,6 +28,7 @@ export function StartTrip() {
   const total = useAppSelector(selectTripMonths).find(({ month }) => month === thisMonth);
   const [warning, setWarning] = useState(false);
   const [start, busy] = useTask(async () => {
+    cooldown.begin();
     if ((await dispatch(startTrip())) === 'notSaved') toast({ message: t('common.notSaved') });
   });
 
@@ -49,6 +51,7 @@ export function StartTrip() {
         icon={Play}
         label={t('trips.start')}
         busy={busy}
+        disabled={cooldown.active}
         onPress={seen ? start : () => setWarning(true)}
       />
       {warning && (

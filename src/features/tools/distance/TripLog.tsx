@@ -23,6 +23,7 @@ import { LiveTrip } from './LiveTrip';
 import { StartTrip } from './StartTrip';
 import { MonthHeading, TripCard } from './TripRows';
 import { TripSheet } from './TripSheet';
+import { useCooldown } from './useCooldown';
 
 const tripData = loadedTogether(tripRecording, trips, batteryWarning);
 
@@ -34,6 +35,7 @@ export function TripLog() {
   const recording = useAppSelector(selectIsRecording);
   const hasGap = useAppSelector((state) => selectRecording(state)?.meter.hasGap);
   const [opened, setOpened] = useState<Trip>();
+  const cooldown = useCooldown();
   const rows = useMemo(() => months.flatMap((month) => [month, ...month.trips]), [months]);
 
   function exportTrips() {
@@ -47,9 +49,10 @@ export function TripLog() {
   return (
     <WhenLoaded {...loading}>
       <LogPanes
-        answer={recording ? <LiveTrip /> : <StartTrip />}
+        answer={recording && <LiveTrip cooldown={cooldown} />}
         summary={
           <>
+            {!recording && <StartTrip cooldown={cooldown} />}
             <AccessNotice />
             {hasGap && <Notice message={t('trips.gap')} />}
             {rows.length > 0 && <ExportButton onExport={exportTrips} />}

@@ -71,7 +71,10 @@ export const afterRestart: RecordingChange = (recording, now) => {
   const outageMs = now - recording.aliveAt;
   if (outageMs <= BRIEF_OUTAGE_MS) return { recording };
   const step = paused(recording, now);
-  if (outageMs <= ABANDONED_MS) return step;
+  if (outageMs <= ABANDONED_MS) {
+    // There may be no screen to resume it.
+    return recording.paused ? step : { ...step, ...resumed(step.recording, now) };
+  }
   const lastPointAt = step.recording.meter.lastFixAt ?? recording.aliveAt;
   return { ...step, recording: ended(step.recording, lastPointAt).recording };
 };

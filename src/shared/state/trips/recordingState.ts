@@ -57,5 +57,5 @@ export const showRecording =
   (dispatch, _, { writes }) => {
     const { name } = RECORDING_FORMAT;
     dispatch(recordsSlice.actions.changed({ name, changes: { [RECORDING_ID]: recording } }));
-    void writes.now(name, recorder.flush);
+    void writes.now(name, () => recorder.flush());
   };

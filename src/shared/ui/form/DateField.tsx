@@ -1,4 +1,3 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
@@ -9,9 +8,14 @@ import { useFormats } from '@/shared/lib/format/useFormats';
 import { Icon } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
+import { lazyComponent } from '../layout/lazyComponent';
 import { size, useTheme } from '../theme';
 import type { DateFieldProps } from './DateFieldProps';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
+
+// Importing the library starts its native modules, which can wait until a date is picked.
+const importPicker = () => import('@react-native-community/datetimepicker');
+const DateTimePicker = lazyComponent(async () => (await importPicker()).default);
 
 /** A calendar day. Android picks it in the system's dialog, and iOS in a calendar under the field. */
 export function DateField({ value, min, max, onChange, ...frame }: DateFieldProps) {
@@ -27,9 +31,9 @@ export function DateField({ value, min, max, onChange, ...frame }: DateFieldProp
     onValueChange: (_: unknown, date: Date) => onChange(toCalendarDay(date)),
   };
 
-  function pick() {
+  async function pick() {
     Keyboard.dismiss();
-    if (Platform.OS === 'android') DateTimePickerAndroid.open(picker);
+    if (Platform.OS === 'android') (await importPicker()).DateTimePickerAndroid.open(picker);
     else setOpen(!open);
   }
 

@@ -40,8 +40,7 @@ export const trips = {
     },
     none: {
       title: 'No trips yet',
-      message:
-        'Start a trip as you set off, and stop it when you arrive. Trips stay on this device.',
+      message: 'Start a trip as you set off, and stop it when you arrive. Trips are never synced.',
     },
     lapsed:
       'Your trips are kept on this device. Seeing them and starting another needs Tallylane Plus.',
