@@ -1,0 +1,55 @@
+// Fill-ups and trips on the device, in the form of ./stored.
+import { stored, uuid } from './stored';
+
+const HOUR_MS = 3_600_000;
+
+export const storedSettings = (fields) =>
+  stored('settings', 'current', {
+    unit: 'km',
+    region: 'US',
+    locale: 'en-US',
+    currency: 'USD',
+    theme: 'system',
+    syncEnabled: false,
+    rebateTaxByRegion: {},
+    ...fields,
+  });
+
+/** A full tank of 40 L, a day and 500 km after the one before. */
+export const fillUpNumber = (number, fields) => ({
+  id: uuid(number),
+  date: new Date(Date.UTC(2020, 0, number)).toISOString().slice(0, 10),
+  odometer: 9500 + 500 * number,
+  fuelAmount: 40,
+  fullTank: true,
+  missedBefore: false,
+  currency: 'USD',
+  ...fields,
+});
+
+/** Half an hour and 12 km, a day after the one before. */
+export function tripNumber(number, fields) {
+  const start = Date.UTC(2020, 0, number, 12);
+  return {
+    id: uuid(number),
+    state: 'done',
+    startedAt: new Date(start).toISOString(),
+    endedAt: new Date(start + HOUR_MS / 2).toISOString(),
+    distanceM: 12_000,
+    hasGap: false,
+    ...fields,
+  };
+}
+
+const storedMany =
+  (name, recordNumber) =>
+  (count, fieldsOf = () => ({})) =>
+    Object.assign(
+      {},
+      ...Array.from({ length: count }, (_, index) =>
+        stored(name, uuid(index + 1), recordNumber(index + 1, fieldsOf(index + 1))),
+      ),
+    );
+
+export const storedFillUps = storedMany('fillUp', fillUpNumber);
+export const storedTrips = storedMany('trip', tripNumber);
