@@ -1,7 +1,7 @@
 // Rebuilds the region and currency tables from Unicode CLDR: npm run generate:regions
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { wordsOf } from '@/shared/domain/entry/parseNumber';
+import { ANY_CURRENCY_SIGN, wordsOf } from '@/shared/domain/entry/parseNumber';
 
 type Table<T> = Record<string, T>;
 
@@ -59,7 +59,9 @@ function wordsFor(currency: string): string[] {
         .find((part) => part.type === 'currency')?.value,
   );
   const words = wordsOf([...symbols, COLLOQUIAL[currency]].join(' '));
-  return [...new Set(words)].filter((word) => word !== currency.toLowerCase());
+  return [...new Set(words)].filter(
+    (word) => word !== currency.toLowerCase() && word !== ANY_CURRENCY_SIGN,
+  );
 }
 
 const tableOf = <T>(keys: string[], valueOf: (key: string) => T) =>

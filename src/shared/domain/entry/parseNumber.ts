@@ -40,13 +40,21 @@ const toPlainCharacters = (text: string): string =>
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[\s'\u2018\u2019\u02bc\u066c]+/g, ' ')
     // Listings in much of Europe write a round price as "30.000,-".
-    .replace(/(\d)[.,]-+/, '$1');
+    .replace(/(\d)[.,]-+(?!\d)/, '$1')
+    // Cape Verde's sign stands where the decimal mark would.
+    .replace(/(\d)\$(\d\d)\b/, '$1,$2');
 
-const SIGNS = /[$%¢£¤¥\u058f\u060b\u066a\u09f3\u0e3f\u17db\u20a0-\u20cf\ufdfc\uffe0-\uffe6.+/]/g;
+const CURRENCY_SIGNS = /[$¢£¤¥\u058f\u060b\u09f3\u0e3f\u17db\u20a0-\u20cf\ufdfc\uffe0-\uffe6]/g;
+export const ANY_CURRENCY_SIGN = '¤';
 
 /** The words of a label such as "US$" or "kr.", as `isUnitWord` will be asked about them. */
 export const wordsOf = (label: string): string[] =>
-  toPlainCharacters(label).replace(SIGNS, ' ').toLowerCase().split(' ').filter(Boolean);
+  toPlainCharacters(label)
+    .replace(CURRENCY_SIGNS, ` ${ANY_CURRENCY_SIGN} `)
+    .replace(/[%\u066a]/g, ' % ')
+    .toLowerCase()
+    .split(/[ .+/]/)
+    .filter(Boolean);
 
 function problemAround(
   before: string,
@@ -54,8 +62,10 @@ function problemAround(
   style: NumberStyle,
 ): ParseProblem | undefined {
   if (/[-(]/.test(before) || after.includes('-')) return 'negative';
-  if (/^ ?(k|m|mn|grand|thousand|million|lakhs?|cr|crores?)\b/i.test(after)) return 'shorthand';
-  return wordsOf(`${before} ${after}`).every(style.isUnitWord) ? undefined : 'notANumber';
+  if (wordsOf(`${before} ${after}`).every(style.isUnitWord)) return undefined;
+  return /^ ?(k|m|mn|grand|thousand|million|lakhs?|cr|crores?)\b/i.test(after)
+    ? 'shorthand'
+    : 'notANumber';
 }
 
 // In threes, or the Indian way: 12,50,000.
@@ -83,6 +93,7 @@ export function parseNumber(text: string, style: NumberStyle): number | ParsePro
   // A dot straight after a letter ends an abbreviation ("Rs.500") and isn't a decimal mark.
   const parts = /^(\D*[a-z]\.|\D*?)([.,]?\d(?:[\d., ]*[\d.,])?)(\D*)$/i.exec(plain);
   if (!parts) {
+    if (/\d/.test(plain)) return 'notANumber';
     if (/^[.,]$/.test(plain)) return 'unfinished';
     return problemAround(plain, '', style) ?? 'unfinished';
   }

@@ -1,4 +1,5 @@
 import currencyWords from './currencyWords.generated.json';
+import { ANY_CURRENCY_SIGN } from './parseNumber';
 import type { EntryContext, NumberKind } from './rules';
 
 const DISTANCE = { mi: ['mi', 'mile', 'miles'], km: ['km', 'kms', 'kilometres', 'kilometers'] };
@@ -8,7 +9,7 @@ const GALLONS = ['gal', 'gallon', 'gallons'];
 /** The words that may be pasted along with a number. Another unit's or currency's word may not. */
 export function unitWords(kind: NumberKind, context: EntryContext): string[] {
   const local = (currencyWords as Record<string, string[]>)[context.currency] ?? [];
-  const money = [context.currency.toLowerCase(), ...local];
+  const money = [ANY_CURRENCY_SIGN, context.currency.toLowerCase(), ...local];
   const volume = context.volumeUnit === 'l' ? LITRES : GALLONS;
   switch (kind) {
     case 'money':
@@ -18,7 +19,7 @@ export function unitWords(kind: NumberKind, context: EntryContext): string[] {
     case 'distancePrice':
       return [...money, ...DISTANCE[context.distanceUnit]];
     case 'percent':
-      return ['apr', 'percent'];
+      return ['%', 'apr', 'percent'];
     case 'moneyFactor':
       return ['mf'];
     case 'months':

@@ -27,7 +27,7 @@ export function NumberField({ name, error, ...rest }: NumberFieldProps) {
   const [focus, setFocus] = useState<{ restoreSelection?: () => void }>();
   const [typed, setTyped] = useState<string>();
   const typing = typed === text;
-  const shownProblem = useSettledProblem(problem, text, typing && !!focus);
+  const shownProblem = useSettledProblem(problem, text, typing);
   useLayoutEffect(() => void focus?.restoreSelection?.(), [focus]);
 
   const rule = form.rules[name];
@@ -55,7 +55,10 @@ export function NumberField({ name, error, ...rest }: NumberFieldProps) {
         form.update((entries) => withText(entries, name, next));
       }}
       onFocusChange={(focused) => {
-        setFocus(focused ? { restoreSelection: holdSelection(input.current) } : undefined);
+        // Put off, because whatever focused the field may be about to select its text.
+        queueMicrotask(() =>
+          setFocus(focused ? { restoreSelection: holdSelection(input.current) } : undefined),
+        );
         setTyped(undefined);
         if (focused) form.fieldFocused.emit();
       }}
