@@ -31,6 +31,12 @@ const onPhone = (platform, folders) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: folders.map((folder) => `<rootDir>/__tests__/${folder}/**/*.test.{ts,tsx}`),
+  moduleNameMapper: {
+    ...common.moduleNameMapper,
+    // Metro takes the source, whose gesture callbacks become worklets. Jest would take the build.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   transform: { '\\.mjs$': 'babel-jest' },
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupPhone.ts'],
 });

@@ -64,6 +64,7 @@ const pricedOf = <Result>(type: DealType) =>
 /** Every field is valid, though the deal as a whole may be impossible. */
 export const anyLoan = dealsOf('loan');
 export const anyLease = dealsOf('lease');
+export const anyDeal = fc.oneof(anyLoan, anyLease);
 
 export const pricedLoan = pricedOf<LoanResult>('loan');
 export const pricedLease = pricedOf<LeaseResult>('lease');

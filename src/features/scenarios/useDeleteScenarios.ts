@@ -2,7 +2,8 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Scenario } from '@/shared/domain/scenario/scenario';
-import { deleteScenarios, UNDO_MS } from '@/shared/state/scenarios/editScenario';
+import { deleteScenarios } from '@/shared/state/scenarios/editScenario';
+import { UNDO_MS } from '@/shared/state/scenarios/photoFiles';
 import { useAppDispatch } from '@/shared/state/store';
 import { useToast } from '@/shared/ui/overlays/Toast';
 

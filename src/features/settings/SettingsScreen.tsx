@@ -13,6 +13,7 @@ import { Segmented } from '@/shared/ui/components/Segmented';
 import { Screen } from '@/shared/ui/layout/Screen';
 import { Scroll } from '@/shared/ui/layout/Scroll';
 
+import { BackupCard } from './backup/BackupCard';
 import { CalculatorSettings } from './CalculatorSettings';
 import { RegionSettings } from './RegionSettings';
 import { SyncCard } from './sync/SyncCard';
@@ -39,6 +40,7 @@ export function SettingsScreen() {
             onChange={(choice) => change({ theme: choice })}
           />
         </Card>
+        <BackupCard />
         <Card dense title={t('app.name')}>
           <ListRow
             icon={Info}

@@ -1,5 +1,4 @@
-import { dec, percentOf, roundMoney, roundTo } from '../money';
-import { KM_PER } from '../units';
+import { dec, percentOf, roundMoney, roundTo, sum } from '../money';
 import type { Deal } from './fields';
 
 export const APR_PER_MONEY_FACTOR = 2400;
@@ -34,12 +33,16 @@ export const residualOf = (deal: Deal): number =>
 export const residualToPct = (residual: number, msrp: number): number =>
   dec(residual).times(100).div(msrp).toNumber();
 
-/** Worked out in the contract's own unit, so that metric storage never moves it by a cent. */
+// A whole number of miles has six decimals in kilometres, and a float holds fifteen digits.
+const KM_DECIMALS = 6;
+const FLOAT_DIGITS = 15;
+
+/** The noise of converting to metric is taken off first, so that it never moves the charge by a cent. */
 export function excessMileageCharge(deal: Deal): number {
-  const kmPerUnit = KM_PER[deal.distanceUnit];
-  const yearlyExcess =
-    Math.round(deal.expectedMileage / kmPerUnit) - Math.round(deal.annualMileage / kmPerUnit);
-  if (yearlyExcess <= 0) return 0;
-  const price = roundTo(deal.excessMileagePrice * kmPerUnit, CONVERTED_DECIMALS);
-  return roundMoney(dec(price).times(yearlyExcess).times(deal.termMonths).div(12), deal.currency);
+  if (deal.expectedMileage <= deal.annualMileage) return 0;
+  const yearlyCharge = sum(deal.expectedMileage, -deal.annualMileage)
+    .toDecimalPlaces(KM_DECIMALS)
+    .times(deal.excessMileagePrice)
+    .toSignificantDigits(FLOAT_DIGITS);
+  return roundMoney(yearlyCharge.times(deal.termMonths).div(12), deal.currency);
 }

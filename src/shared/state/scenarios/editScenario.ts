@@ -3,7 +3,7 @@ import { tombstoneOf, withDeal } from '@/shared/domain/scenario/edits';
 import type { Scenario } from '@/shared/domain/scenario/scenario';
 
 import type { AppThunk } from '../store';
-import { sweepPhotos } from './photoFiles';
+import { sweepPhotos, UNDO_MS } from './photoFiles';
 import { nextStamp, saveChanged, selectScenario } from './scenarios';
 
 const edit =
@@ -19,8 +19,6 @@ export const renameScenario = (id: string, name: string) =>
 
 export const editDeal = (id: string, input: DealInput) =>
   edit(id, (scenario) => withDeal(scenario, input));
-
-export const UNDO_MS = 8000;
 
 /** Deletes at once, and gives back the way to undo it. The photo files go when that chance has passed. */
 export const deleteScenarios =

@@ -5,7 +5,10 @@ import { isLive } from '@/shared/domain/scenario/scenario';
 import { fileFolder } from '@/shared/lib/storage/fileFolder';
 
 import type { AppThunk } from '../store';
-import { photos, saveChanged, scenarios, selectScenario } from './scenarios';
+import { correctedNow, photos, saveChanged, scenarios, selectScenario } from './scenarios';
+
+/** How long a deleted scenario can be brought back, with its photos. */
+export const UNDO_MS = 8000;
 
 export const photoFolder = fileFolder('photos');
 
@@ -63,8 +66,10 @@ export const sweepPhotos =
       // A deletion that wasn't written is undone by the next launch.
       if (getState().records.writesFailing) return;
       const record = scenarios.selectById(getState(), scenarioId)?.record;
-      const unwanted = record && (!isLive(record) || record.removedPhotoIds?.includes(id));
-      if (!unwanted || among?.has(scenarioId) === false) continue;
+      if (!record || (isLive(record) && !record.removedPhotoIds?.includes(id))) continue;
+      const undoable =
+        !isLive(record) && correctedNow(getState()) - Date.parse(record.deletedAt) <= UNDO_MS;
+      if (among ? !among.has(scenarioId) : undoable) continue;
       await photoFolder.remove(localUri).then(
         () => dispatch(photos.remove(id)),
         // The record stays, so the next launch tries again.

@@ -1,0 +1,105 @@
+import fc from 'fast-check';
+
+import { dealToEntries, readDeal } from '@/shared/domain/deal/dealEntries';
+import { DEAL_NUMBERS } from '@/shared/domain/deal/fields';
+import { flipToggle } from '@/shared/domain/deal/leaseToggles';
+import { inContext, readEntries, withText } from '@/shared/domain/entry/entries';
+
+const US = {
+  decimalMark: '.',
+  currency: 'USD',
+  distanceUnit: 'mi',
+  volumeUnit: 'galUs',
+  efficiencyUnit: 'mpgUs',
+};
+const GERMANY = {
+  decimalMark: ',',
+  currency: 'EUR',
+  distanceUnit: 'km',
+  volumeUnit: 'l',
+  efficiencyUnit: 'kmPerL',
+};
+const RULES = DEAL_NUMBERS.lease;
+
+const lease = (texts) => ({
+  context: US,
+  exact: {},
+  texts: {
+    msrp: '40,300',
+    price: '38,250.50',
+    termMonths: '36',
+    residualPct: '55',
+    moneyFactor: '.00125',
+    ...texts,
+  },
+});
+const read = (entries) => readDeal(readEntries(entries, RULES), 'lease');
+const resultOf = (entries) => read(entries).evaluation.result;
+
+test('flipping a toggle there and back changes neither the typed text nor the payment', () => {
+  fc.assert(
+    fc.property(fc.nat(40_000), fc.nat(3_800_000), (thousandths, cents) => {
+      const typed = {
+        rateInput: 'apr',
+        aprPct: `${thousandths / 1000} %`,
+        residualInput: 'amount',
+        residualValue: `$${cents / 100}`,
+      };
+      const there = flipToggle(flipToggle(lease(typed), 'mf'), 'pct');
+      const back = flipToggle(flipToggle(there, 'apr'), 'amount');
+      expect(resultOf(there).payment).toBe(resultOf(lease(typed)).payment);
+      expect(resultOf(back)).toEqual(resultOf(lease(typed)));
+      expect(back.texts).toMatchObject(typed);
+    }),
+    { seed: 13, numRuns: 300 },
+  );
+});
+
+test('the highest money factor comes back, although it is above the highest APR', () => {
+  const there = flipToggle(lease({ moneyFactor: '0.0167' }), 'apr');
+  expect(there.texts.aprPct).toBe('40.08');
+  expect(read(flipToggle(there, 'mf')).input.moneyFactor).toBe(0.0167);
+});
+
+test('an edit made on the other side is carried back', () => {
+  const edited = withText(flipToggle(lease(), 'apr'), 'aprPct', '4.8');
+  expect(flipToggle(edited, 'mf').texts.moneyFactor).toBe('0.00200');
+});
+
+test('only the side being entered is validated', () => {
+  expect(read(lease({ aprPct: 'nonsense', residualValue: '-1' })).evaluation.status).toBe('ready');
+});
+
+test('a draft keeps its meaning in another region and unit, and comes back the same', () => {
+  const draft = lease({
+    annualMileage: '12,000',
+    expectedMileage: '15000',
+    excessMileagePrice: '0.25',
+    rebates: '',
+  });
+  const moved = inContext(draft, RULES, GERMANY);
+  expect(moved.texts).toMatchObject({
+    price: '38250,50',
+    annualMileage: '19312',
+    excessMileagePrice: '0,155',
+  });
+  expect(resultOf(draft).excessMileageCharge).toBe(2250);
+  expect(resultOf(moved)).toEqual(resultOf(draft));
+
+  const back = inContext(withText(moved, 'rebates', '0'), RULES, US);
+  expect(back.texts).toMatchObject({ annualMileage: '12000', excessMileagePrice: '0.25' });
+  expect(resultOf(back)).toEqual(resultOf(draft));
+});
+
+test('a deal put back in a form reads as the same deal', () => {
+  const { input } = read(
+    lease({
+      annualMileage: '12000',
+      leaseTax: 'price',
+      priceTaxPaid: 'cap',
+      taxRatePct: '14.975',
+      moneyFactor: '0',
+    }),
+  );
+  expect(read(dealToEntries(input, US)).input).toEqual(input);
+});
