@@ -14,6 +14,9 @@ import type { AppThunk } from '../store';
 const STOPS_ALL: SyncProblem[] = ['unreachable', 'unauthorized', 'rateLimited'];
 const WORTH_RETRYING: SyncProblem[] = ['server', 'timeout'];
 
+/** About 13 minutes of asking for a photo. After that it is asked for when the app syncs anyway. */
+const TIMED_TRIES = 10;
+
 export const queuePhotos = (list: Photo[]) =>
   photos.saveMany(
     Object.fromEntries(
@@ -33,7 +36,7 @@ export function createPhotoTransfers() {
 
   function putOff(id: string) {
     const count = (setbacks.get(id)?.count ?? 0) + 1;
-    setbacks.set(id, { count, dueAt: Date.now() + backoffMs(count) });
+    setbacks.set(id, { count, dueAt: performance.now() + backoffMs(count) });
     return count;
   }
 
@@ -83,7 +86,7 @@ export function createPhotoTransfers() {
     /** Stops between photos once `interrupted`. Gives the time until a photo is due, if any waits. */
     async run(connection: Connection, interrupted: () => boolean): Promise<number | undefined> {
       const { dispatch, getState } = connection;
-      const isDue = ({ id }: PhotoAddress) => (setbacks.get(id)?.dueAt ?? 0) <= Date.now();
+      const isDue = ({ id }: PhotoAddress) => (setbacks.get(id)?.dueAt ?? 0) <= performance.now();
 
       // A deal deleted elsewhere may be revived, so its photos go up before their files go.
       const uploads = selectUnsentPhotos(getState())
@@ -106,11 +109,11 @@ export function createPhotoTransfers() {
         await download(connection, photo);
       }
 
-      const dueAt = [...uploads, ...downloads].reduce(
-        (soonest, { id }) => Math.min(soonest, setbacks.get(id)?.dueAt ?? Infinity),
-        Infinity,
-      );
-      return dueAt === Infinity ? undefined : Math.max(0, dueAt - Date.now());
+      const dueAt = [...uploads, ...downloads]
+        .flatMap(({ id }) => setbacks.get(id) ?? [])
+        .filter(({ count }) => count <= TIMED_TRIES)
+        .reduce((soonest, setback) => Math.min(soonest, setback.dueAt), Infinity);
+      return dueAt === Infinity ? undefined : Math.max(0, dueAt - performance.now());
     },
   };
 }

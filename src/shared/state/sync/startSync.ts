@@ -5,7 +5,7 @@ import { stopAll } from '@/shared/lib/signal';
 import { forgetSession } from '@/shared/lib/sync/savedSession';
 import type { SyncService } from '@/shared/lib/sync/syncService';
 
-import { selectSyncActive, syncAccount, syncData } from './account';
+import { selectSyncActive, syncAccount, syncData, syncProgress } from './account';
 import { selectSendable } from './queue';
 import { openSession } from './session';
 import { selectSyncRequested, selectSyncStatus, sessionEnded, syncRequested } from './status';
@@ -25,6 +25,10 @@ function watch<T>(store: AppStore, select: (state: RootState) => T, onChange: (v
 }
 
 function syncOnCues(store: AppStore, service: SyncService) {
+  // The server may hold a good copy of a record that was set aside as unreadable.
+  if (store.getState().records.unreadable > 0) {
+    void store.dispatch(syncProgress.update({ cursor: null }));
+  }
   const session = openSession(store, service);
   let pause: ReturnType<typeof setTimeout> | undefined;
   const sendChanges = () => selectSendable(store.getState()).length > 0 && session.sync();

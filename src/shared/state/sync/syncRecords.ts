@@ -26,7 +26,7 @@ const dropsPhotos = (before: ScenarioRecord, after: ScenarioRecord) =>
   isLive(after) ? after.removedPhotoIds?.length !== before.removedPhotoIds?.length : isLive(before);
 
 /**
- * Sends the queue and fetches what is new, until neither side has more. Gives the server's time.
+ * Fetches what is new and sends the queue, until neither side has more. Gives the server's time.
  * `onDropsPhotos` hears of each record that another device deleted or took photos from.
  */
 export async function syncRecords(
@@ -86,19 +86,25 @@ export async function syncRecords(
     await dispatch(syncProgress.update({ ...progress, readBy: appVersion() }));
   }
 
-  for (let room = SYNC_LIMITS.batch; ;) {
+  async function catchUp(changes: ScenarioRecord[]) {
+    let reply = await send(changes);
+    while (reply.more) reply = await send([]);
+    return reply.serverTime;
+  }
+
+  // Fetching comes first: it may show that a queued edit would replace an unreadable record.
+  let serverTime = await catchUp([]);
+  let room = SYNC_LIMITS.batch;
+  while (selectSendable(getState()).length > 0) {
     const batch = selectSendable(getState()).slice(0, room);
     try {
-      const { more, serverTime } = await send(batch);
-      if (!more && selectSendable(getState()).length === 0) return serverTime;
+      serverTime = await catchUp(batch);
     } catch (error) {
       // A full batch of large records can pass the size that the server or its proxy takes.
-      if (problemOf(error) !== 'tooLarge' || batch.length === 0) throw error;
-      if (batch.length > 1) room = Math.ceil(batch.length / 2);
-      else {
-        hold(batch.map((record) => ({ record, reason: 'too_large' })));
-        room = SYNC_LIMITS.batch;
-      }
+      if (problemOf(error) !== 'tooLarge') throw error;
+      if (batch.length === 1) hold(batch.map((record) => ({ record, reason: 'too_large' })));
+      room = batch.length === 1 ? SYNC_LIMITS.batch : Math.ceil(batch.length / 2);
     }
   }
+  return serverTime;
 }
