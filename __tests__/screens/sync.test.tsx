@@ -82,12 +82,12 @@ test('each slip in signing in gets its own message', async () => {
   expect(shown('error-code')).toHaveTextContent('Enter the 8 digits from the email.');
   expect(sync.redeemCode).not.toHaveBeenCalled();
   const first = server.codes[EMAIL];
-  await tap('Send a new code');
+  await tap('Resend code');
   await enterCode(first);
   expect(shown('error-code')).toHaveTextContent(/wrong or no longer works/);
-  for (let count = 0; count < 4; count++) await tap('Send a new code');
+  for (let count = 0; count < 4; count++) await tap('Resend code');
   expect(shown('error-code')).toHaveTextContent(/5 codes in the last hour/);
-  await tap('Change address');
+  await tap('Change email');
   expect(shown('field-email')).toHaveDisplayValue(EMAIL);
 });
 

@@ -2,7 +2,7 @@ export const sync = {
   sync: {
     title: 'Sync',
     switch: 'Sync across devices',
-    switchDetail: 'Your deals and their photos, on phone and tablet. Free.',
+    switchDetail: 'Deals and photos, for free',
     account: 'Account',
     syncNow: 'Sync now',
     syncing: 'Syncing…',
@@ -65,13 +65,13 @@ export const sync = {
     emailHint: 'A new address gets a free account.',
     send: 'Send code',
     codeTitle: 'Check your email',
-    codeDetail: 'We sent a code to {{email}}.',
+    codeDetail: 'We sent a code to {{email}}',
     code: '{{digits}}-digit code',
     codeHint:
       'It works once, for {{minutes}} minutes. If it isn’t there, look in your spam folder.',
-    resend: 'Send a new code',
+    resend: 'Resend code',
     resent: 'A new code is on its way. Earlier ones no longer work.',
-    changeEmail: 'Change address',
+    changeEmail: 'Change email',
     done: 'Signed in. Sync is on.',
     errors: {
       email: 'Enter an email address, such as name@example.com.',
