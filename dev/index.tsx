@@ -1,9 +1,10 @@
 import '@expo/metro-runtime';
 
+import { registerRootComponent } from 'expo';
+
 import { Root } from '@/root/Root';
 import type { Services } from '@/shared/lib/services/services';
 import { lazyComponent } from '@/shared/ui/layout/lazyComponent';
-import { registerRootComponent } from 'expo';
 
 import { createLocalBilling } from './billing/localBilling';
 import { PlaceholderAd } from './billing/PlaceholderAd';

@@ -1,11 +1,8 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
+const { metroConfigFor } = require('../scripts/metroConfig');
 
-const rootConfig = require('../metro.config');
-
-const config = getDefaultConfig(__dirname);
-config.cacheStores = rootConfig.cacheStores;
+const config = metroConfigFor(__dirname);
 config.watchFolders = ['app', 'assets', 'node_modules', 'src'].map((folder) =>
   path.join(__dirname, '..', folder),
 );

@@ -1,6 +1,7 @@
+import { View } from 'react-native';
+
 import { Text } from '@/shared/ui/components/Text';
 import { makeStyles, radius, size } from '@/shared/ui/theme';
-import { View } from 'react-native';
 
 export function PlaceholderAd() {
   return (

@@ -1,9 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { currencyDecimals } from '@/shared/domain/money';
 import { type Entitlement, NO_ENTITLEMENT, PLAN_IDS } from '@/shared/domain/plus/entitlement';
 import { DAY_MS } from '@/shared/domain/time';
 import { deviceSettings } from '@/shared/lib/device/deviceSettings';
 import { BillingError, type BillingService } from '@/shared/lib/services/billingService';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { confirmCancellation } from './confirmCancellation';
 

@@ -1,3 +1,6 @@
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+
 import { newRecording, withFixes } from '@/shared/domain/trips/recording';
 import { recorder } from '@/shared/lib/trips/recorder';
 import { useTask } from '@/shared/lib/useTask';
@@ -9,8 +12,6 @@ import {
 } from '@/shared/state/trips/recordingState';
 import { stopTrip, tripRecording } from '@/shared/state/trips/tripRecording';
 import { Button } from '@/shared/ui/components/Button';
-import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
 
 import { simulateDrive } from './simulatedDrive';
 

@@ -1,3 +1,5 @@
+import { useEffect, useState } from 'react';
+
 import { keysOf } from '@/shared/domain/objects';
 import { checkEntitlement } from '@/shared/state/plus/entitlement';
 import { useAppDispatch } from '@/shared/state/store';
@@ -5,10 +7,10 @@ import { Button } from '@/shared/ui/components/Button';
 import { Fold } from '@/shared/ui/components/Fold';
 import { ChoiceField } from '@/shared/ui/form/ChoiceField';
 import { useToast } from '@/shared/ui/overlays/Toast';
-import { useEffect, useState } from 'react';
 
 import { addSampleDeals } from './sampleDeals';
 import { readSwitches, SWITCHES, type Switches, writeSwitches } from './switches';
+import { SimulatedDriveButton } from '../drive/SimulatedDriveButton';
 
 const LABELS = { billing: 'App store', sync: 'In-memory sync server' };
 
@@ -49,6 +51,7 @@ export function DevPanel() {
           )
         }
       />
+      <SimulatedDriveButton />
     </Fold>
   );
 }

@@ -1,11 +1,12 @@
+import { type ReactNode, useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+
 import { createSignal } from '@/shared/lib/signal';
 import { Button } from '@/shared/ui/components/Button';
 import { Text } from '@/shared/ui/components/Text';
 import { Row } from '@/shared/ui/layout/Row';
 import { makeStyles, space, ThemeProvider } from '@/shared/ui/theme';
-import { type ReactNode, useSyncExternalStore } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 const changed = createSignal();
 let shown: string | undefined;

@@ -13,7 +13,6 @@ export { SettingsScreen } from '@/features/settings/SettingsScreen';
 export { SignInScreen } from '@/features/settings/sync/SignInScreen';
 export * from '@/features/tools/screens';
 export { createHttpSyncService } from '@/shared/lib/sync/httpSyncService';
-export { startSync } from '@/shared/state/sync/startSync';
 
 export { startBackgroundWork } from './backgroundWork';
 export { NotFoundScreen } from './NotFoundScreen';

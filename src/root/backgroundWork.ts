@@ -1,7 +1,9 @@
+import { stopAll } from '@/shared/lib/signal';
 import { recoverInterruptedPhotos } from '@/shared/state/scenarios/addPhotos';
 import { sweepPhotos } from '@/shared/state/scenarios/photoFiles';
 import { scenarioData } from '@/shared/state/scenarios/scenarios';
 import type { AppStore } from '@/shared/state/store';
+import { startSync } from '@/shared/state/sync/startSync';
 import { startTripRecording } from '@/shared/state/trips/tripRecording';
 
 async function tidyPhotos({ dispatch }: AppStore) {
@@ -13,5 +15,5 @@ async function tidyPhotos({ dispatch }: AppStore) {
 /** Work that can wait until the first screen is up. Returns how to stop it. */
 export function startBackgroundWork(store: AppStore): () => void {
   void tidyPhotos(store);
-  return startTripRecording(store);
+  return stopAll([startTripRecording(store), startSync(store)]);
 }

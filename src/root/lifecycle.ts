@@ -23,8 +23,8 @@ export function runWhileOpen(store: AppStore): () => void {
     ),
   ];
   const timer = setTimeout(async () => {
-    const { startBackgroundWork, startSync } = await import('./afterLaunch');
-    stops.push(startBackgroundWork(store), startSync(store));
+    const { startBackgroundWork } = await import('./afterLaunch');
+    stops.push(startBackgroundWork(store));
   }, AFTER_LAUNCH_MS);
 
   return () => {

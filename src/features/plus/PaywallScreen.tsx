@@ -31,7 +31,7 @@ export function PaywallScreen() {
     // A slow purchase can end after the user has closed this screen.
     if (!navigation.isFocused()) return;
     goBack(parent);
-    if (tool) router.navigate(`/tools/${tool}`, { withAnchor: true });
+    if (tool) router.navigate(`/tools/${tool}`);
   }
 
   return (

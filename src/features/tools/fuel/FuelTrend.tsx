@@ -24,6 +24,7 @@ export function FuelTrend({ log: { intervals, average } }: { log: FuelLog }) {
   return (
     <Card title={t('fillUps.trend.title', { unit: t(`units.${unit}`) })}>
       <Lines
+        zoomed
         summary={t('fillUps.trend.summary', {
           count: recent.length,
           best: words.efficiency(Math.max(...figures)),

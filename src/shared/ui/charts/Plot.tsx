@@ -18,7 +18,7 @@ const SECTIONS = 4;
 const CHARACTER_WIDTH = 8;
 const ROUND_STEPS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10];
 
-function roundStep(highest: number): number {
+export function roundStep(highest: number): number {
   const rough = (highest || 1) / SECTIONS;
   const magnitude = 10 ** Math.floor(Math.log10(rough));
   return magnitude * (ROUND_STEPS.find((step) => step * magnitude >= rough) ?? 10);
@@ -39,6 +39,8 @@ const MARKS_ONLY = {
 };
 
 interface Props extends PlotProps {
+  /** Where the axis starts. `highest` and the marks are measured from here. */
+  floor?: number;
   highest: number;
   /** Each value is centred in a slot of this width. */
   children: (
@@ -51,12 +53,12 @@ const widthOf = (labels: string[]) =>
   Math.max(...labels.map((label) => label.length)) * CHARACTER_WIDTH + space.sm;
 
 /** The axes, rules and labels around a bar or line chart. */
-export function Plot({ summary, labels, series, highest, children }: Props) {
+export function Plot({ summary, labels, series, floor = 0, highest, children }: Props) {
   const formats = useFormats();
   const styles = useStyles();
   const step = roundStep(highest);
   const ticks = Array.from({ length: SECTIONS + 1 }, (_, index) =>
-    formats.number(step * (SECTIONS - index), 0, 2),
+    formats.number(floor + step * (SECTIONS - index), 0, 2),
   );
   const axisWidth = widthOf(ticks);
   const labelWidth = widthOf(labels);

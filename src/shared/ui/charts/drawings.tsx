@@ -3,7 +3,7 @@ import { BarChart, LineChart, PieChart } from 'react-native-gifted-charts';
 
 import { type ColorName, size, useTheme } from '../theme';
 import { ChartFrame } from './ChartFrame';
-import { Plot, type PlotProps } from './Plot';
+import { Plot, type PlotProps, roundStep } from './Plot';
 
 export function Donut({
   summary,
@@ -62,17 +62,26 @@ export function StackedBars(props: PlotProps) {
 
 const MOST_DOTS = 16;
 
-export function Lines(props: PlotProps) {
+// Keeps a line and its dots off the edges, which would cut them.
+const MARGIN = 0.03;
+
+/** With `zoomed`, the axis starts near the lowest value, so that small changes show. */
+export function Lines({ zoomed, ...props }: PlotProps & { zoomed?: boolean }) {
   const { colors } = useTheme();
+  const all = props.series.flatMap(({ values }) => values);
+  const top = Math.max(...all) * (1 + MARGIN);
+  const bottom = Math.min(...all) * (1 - MARGIN);
+  const step = roundStep(top - bottom);
+  const floor = zoomed ? Math.floor(bottom / step) * step : 0;
   const lines = props.series.map(({ values, color }) => ({
-    data: values.map((value) => ({ value })),
+    data: values.map((value) => ({ value: value - floor })),
     color: colors[color],
     dataPointsColor: colors[color],
     hideDataPoints: values.length > MOST_DOTS,
     thickness: size.accentLine,
   }));
   return (
-    <Plot {...props} highest={Math.max(...props.series.flatMap(({ values }) => values))}>
+    <Plot {...props} floor={floor} highest={top - floor}>
       {(slot, chart) => (
         <LineChart {...chart} dataSet={lines} spacing={slot} initialSpacing={slot / 2} />
       )}

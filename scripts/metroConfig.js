@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+/** What the production and dev entries have in common. */
+exports.metroConfigFor = (projectRoot) => {
+  const config = getDefaultConfig(projectRoot);
+  // An export inlines this address, and the cache would carry it into the next export.
+  config.cacheVersion = process.env.EXPO_PUBLIC_SYNC_URL ?? '';
+  return config;
+};
