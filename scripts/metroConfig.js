@@ -5,5 +5,9 @@ exports.metroConfigFor = (projectRoot) => {
   const config = getDefaultConfig(projectRoot);
   // An export inlines this address, and the cache would carry it into the next export.
   config.cacheVersion = process.env.EXPO_PUBLIC_SYNC_URL ?? '';
+  // A module then runs when it is first used, and not at launch.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
   return config;
 };

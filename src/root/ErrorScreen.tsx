@@ -1,14 +1,14 @@
 import { type ErrorBoundaryProps, router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { useT } from '@/shared/lib/i18n/useT';
 import { BlankSlate } from '@/shared/ui/components/BlankSlate';
 import { Button } from '@/shared/ui/components/Button';
 import { makeStyles } from '@/shared/ui/theme';
 
 export function ErrorScreen({ onRetry, onLeave }: { onRetry: () => void; onLeave?: () => void }) {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   return (
     <ScrollView contentContainerStyle={styles.page}>

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import Signpost from 'lucide-react-native/icons/signpost';
-import { useTranslation } from 'react-i18next';
 
+import { useT } from '@/shared/lib/i18n/useT';
 import { BlankSlate } from '@/shared/ui/components/BlankSlate';
 import { Button } from '@/shared/ui/components/Button';
 import { Screen } from '@/shared/ui/layout/Screen';
 import { Scroll } from '@/shared/ui/layout/Scroll';
 
 export function NotFoundScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Screen title={t('app.name')} parent="/" modal>
       <Scroll>

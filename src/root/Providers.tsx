@@ -1,12 +1,11 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { Provider } from 'react-redux';
 
 import { fuelUnitsOf } from '@/shared/domain/settings';
 import { useAppearance } from '@/shared/lib/device/useAppearance';
 import { createFormats } from '@/shared/lib/format/formats';
 import { FormatsContext } from '@/shared/lib/format/useFormats';
-import { i18n } from '@/shared/lib/i18n';
+import { StringsProvider } from '@/shared/lib/i18n/useT';
 import { type Services, ServicesContext } from '@/shared/lib/services/services';
 import { settings } from '@/shared/state/settings';
 import { createAppStore, useAppSelector } from '@/shared/state/store';
@@ -21,7 +20,7 @@ export function Providers({ services, children }: { services: Services; children
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
-        <I18nextProvider i18n={i18n}>
+        <StringsProvider>
           <FollowSettings>
             <ToastProvider>
               <KeyboardHost>
@@ -29,7 +28,7 @@ export function Providers({ services, children }: { services: Services; children
               </KeyboardHost>
             </ToastProvider>
           </FollowSettings>
-        </I18nextProvider>
+        </StringsProvider>
       </Provider>
     </ServicesContext>
   );

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useT } from '@/shared/lib/i18n/useT';
 import { flushWrites } from '@/shared/state/records/collection';
 import { recordsSlice } from '@/shared/state/records/recordsSlice';
 import { useAppDispatch, useAppSelector } from '@/shared/state/store';
@@ -9,7 +8,7 @@ import { Pinned } from '@/shared/ui/layout/Screen';
 
 /** Reports a write that failed, or records that couldn't be read. */
 export function StorageNotice() {
-  const { t } = useTranslation();
+  const t = useT();
   const dispatch = useAppDispatch();
   const failing = useAppSelector((state) => state.records.writesFailing);
   const count = useAppSelector((state) => state.records.unreadable);

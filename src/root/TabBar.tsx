@@ -3,9 +3,9 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import Layers from 'lucide-react-native/icons/layers';
 import Settings from 'lucide-react-native/icons/settings';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useT } from '@/shared/lib/i18n/useT';
 import { Icon } from '@/shared/ui/components/Icon';
 import { Tappable } from '@/shared/ui/components/Tappable';
 import { Text } from '@/shared/ui/components/Text';
@@ -22,7 +22,7 @@ export const TAB_ICONS = {
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   return (
     <View>

@@ -1,6 +1,5 @@
 import { Redirect, router } from 'expo-router';
 import Scale from 'lucide-react-native/icons/scale';
-import { useTranslation } from 'react-i18next';
 
 import { SaveButton } from '@/features/deal/actions/SaveButton';
 import { ShareButton } from '@/features/deal/actions/ShareButton';
@@ -9,6 +8,7 @@ import { DealWorkspace } from '@/features/deal/DealWorkspace';
 import { DeskButtons } from '@/features/deal/desk/DeskButtons';
 import { AdBanner } from '@/features/plus/AdBanner';
 import { DEAL_TYPES, type DealType } from '@/shared/domain/deal/fields';
+import { useT } from '@/shared/lib/i18n/useT';
 import { lastUsed } from '@/shared/state/settings';
 import { useAppSelector } from '@/shared/state/store';
 import { Button } from '@/shared/ui/components/Button';
@@ -20,7 +20,7 @@ import { ClearButton } from './ClearButton';
 import { useCalculatorVisit } from './useCalculatorVisit';
 
 function CalculatorScreen({ type }: { type: DealType }) {
-  const { t } = useTranslation();
+  const t = useT();
   const editor = useDraftEditor(type);
   useCalculatorVisit(editor);
 

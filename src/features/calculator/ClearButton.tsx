@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { emptyEntries, isBlank } from '@/shared/domain/entry/entries';
 import { useForm, useFormValue } from '@/shared/lib/form/form';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Button } from '@/shared/ui/components/Button';
 import { useToast } from '@/shared/ui/overlays/Toast';
 
 /** Empties the form for the next dealer, and offers Undo. */
 export function ClearButton() {
-  const { t } = useTranslation();
+  const t = useT();
   const toast = useToast();
   const form = useForm();
   if (useFormValue(form, isBlank)) return null;

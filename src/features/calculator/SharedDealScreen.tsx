@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SaveButton } from '@/features/deal/actions/SaveButton';
 import { createDealEditor, type DealEditor, useDraftEditor } from '@/features/deal/dealEditor';
@@ -13,6 +12,7 @@ import { dealToEntries } from '@/shared/domain/deal/dealEntries';
 import { isBlank } from '@/shared/domain/entry/entries';
 import { decodeDeal, type SharedDeal } from '@/shared/domain/scenario/dealLink';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { BlankSlate } from '@/shared/ui/components/BlankSlate';
 import { Button } from '@/shared/ui/components/Button';
 import { Notice } from '@/shared/ui/components/Notice';
@@ -21,7 +21,7 @@ import { Scroll } from '@/shared/ui/layout/Scroll';
 import { Dialog } from '@/shared/ui/overlays/Dialog';
 
 export function SharedDealScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   const code = String(useLocalSearchParams().deal);
   const shared = useMemo(() => decodeDeal(code), [code]);
   return (
@@ -44,7 +44,7 @@ export function SharedDealScreen() {
 }
 
 function OpenedDeal({ name, input }: SharedDeal) {
-  const { t } = useTranslation();
+  const t = useT();
   const { context } = useFormats();
   const editor = useMemo(() => createDealEditor(input, context), [input, context]);
   return (
@@ -63,7 +63,7 @@ function OpenedDeal({ name, input }: SharedDeal) {
 }
 
 function CopyToCalculator({ editor: { type, read } }: { editor: DealEditor }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { context } = useFormats();
   const draft = useDraftEditor(type).form;
   const [warning, setWarning] = useState<string>();

@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Scale from 'lucide-react-native/icons/scale';
-import { useTranslation } from 'react-i18next';
 
 import { COMPARE_LIMITS } from '@/shared/domain/analysis/compare';
 import { evaluationOf } from '@/shared/domain/scenario/listing';
+import { useT } from '@/shared/lib/i18n/useT';
 import { useLoad } from '@/shared/state/records/useLoad';
 import { scenarioData, selectScenarios } from '@/shared/state/scenarios/scenarios';
 import { useAppSelector } from '@/shared/state/store';
@@ -16,7 +16,7 @@ import { Scroll } from '@/shared/ui/layout/Scroll';
 import { Comparison } from './Comparison';
 
 export function CompareScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   const ids = new Set(String(useLocalSearchParams().ids).split(','));
   const loading = useLoad(scenarioData);
   const saved = useAppSelector(selectScenarios);

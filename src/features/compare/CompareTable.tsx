@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Comparison } from '@/shared/domain/analysis/compare';
 import type { PricedDeal } from '@/shared/domain/deal/evaluate';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { useCardStyles } from '@/shared/ui/components/Card';
 import { Icon } from '@/shared/ui/components/Icon';
 import { Text } from '@/shared/ui/components/Text';
@@ -15,7 +15,7 @@ export type NamedDeal = PricedDeal & { id: string; name: string };
 
 /** A column for each deal. Where the figures can't fit side by side, each row lists the deals. */
 export function CompareTable({ deals, rows }: { deals: NamedDeal[]; rows: Comparison['rows'] }) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const styles = useStyles();
   const { card } = useCardStyles();

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { AdBanner } from '@/features/plus/AdBanner';
 import { compareDeals } from '@/shared/domain/analysis/compare';
 import { leaseAndLoanPairs } from '@/shared/domain/analysis/leaseOrBuy';
 import { dealRow } from '@/shared/domain/scenario/dealRow';
+import { useT } from '@/shared/lib/i18n/useT';
 import { shareCsv } from '@/shared/lib/sharing/csv';
 import { ExportButton } from '@/shared/ui/components/ExportButton';
 import { Notice } from '@/shared/ui/components/Notice';
@@ -12,7 +11,7 @@ import { CompareTable, type NamedDeal } from './CompareTable';
 import { VerdictCard } from './VerdictCard';
 
 export function Comparison({ deals }: { deals: NamedDeal[] }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { rows, mixedCurrencies, hasBiweekly } = compareDeals(deals);
   const pairs = leaseAndLoanPairs(deals);
   return (

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { type DealEditor, useDealReading, useDraftEditor } from '@/features/deal/dealEditor';
 import { openCalculator } from '@/features/deal/openCalculator';
 import { useDealWords } from '@/features/deal/useDealWords';
 import { otherSideOf } from '@/shared/domain/deal/otherSide';
 import { isBlank, withValues } from '@/shared/domain/entry/entries';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Button } from '@/shared/ui/components/Button';
 import { Card } from '@/shared/ui/components/Card';
 import { Text } from '@/shared/ui/components/Text';
@@ -15,7 +14,7 @@ import { Comparison } from './Comparison';
 
 /** Compare, on the two calculators' drafts. */
 export function LeaseOrBuyScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   const loan = useDraftEditor('loan');
   const lease = useDraftEditor('lease');
   const deals = [useDealReading(loan), useDealReading(lease)].flatMap(
@@ -43,7 +42,7 @@ export function LeaseOrBuyScreen() {
 }
 
 function Side({ editor, other }: { editor: DealEditor; other: DealEditor }) {
-  const { t } = useTranslation();
+  const t = useT();
   const words = useDealWords();
   const { type, form } = editor;
   const reading = useDealReading(editor);

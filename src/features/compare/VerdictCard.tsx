@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { type LeaseAndLoan, leaseOrBuy, VERDICT_RULES } from '@/shared/domain/analysis/leaseOrBuy';
 import { FormContext, useReading } from '@/shared/lib/form/form';
 import { useLocalForm } from '@/shared/lib/form/useLocalForm';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Card } from '@/shared/ui/components/Card';
 import { FigureRow } from '@/shared/ui/components/FigureRow';
 import { Text } from '@/shared/ui/components/Text';
@@ -13,7 +12,7 @@ import type { NamedDeal } from './CompareTable';
 
 /** Net cost at the lease's end, which credits the buyer with the car. */
 export function VerdictCard({ pair, named }: { pair: LeaseAndLoan<NamedDeal>; named: boolean }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { money } = useFormats();
   const { currency } = pair.loan.deal;
   const { startingCarValue: carValue, differentCars, month } = leaseOrBuy(pair);

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { DealReading } from '@/shared/domain/deal/dealEntries';
 import type { DealProblem } from '@/shared/domain/deal/evaluate';
@@ -14,6 +13,7 @@ import {
 import { tradeEquity } from '@/shared/domain/deal/trade';
 import type { Formats } from '@/shared/lib/format/formats';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 
 function dealWords(t: TFunction, formats: Formats) {
   const label = (type: DealType, name: DealNumber): string =>
@@ -98,7 +98,7 @@ function dealWords(t: TFunction, formats: Formats) {
 
 /** The phrases that several screens use to speak of a deal. */
 export function useDealWords() {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   return useMemo(() => dealWords(t, formats), [t, formats]);
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PLAN_IDS, type PlanId } from '@/shared/domain/plus/entitlement';
+import { useT } from '@/shared/lib/i18n/useT';
 import type { BillingService, Plan } from '@/shared/lib/services/billingService';
 import { useTask } from '@/shared/lib/useTask';
 import { purchasePlan, restorePurchases, selectIsPlus } from '@/shared/state/plus/entitlement';
@@ -36,7 +36,7 @@ export function Checkout({
   billing: BillingService;
   onSubscribed: () => void;
 }) {
-  const { t } = useTranslation();
+  const t = useT();
   const dispatch = useAppDispatch();
   const isPlus = useAppSelector(selectIsPlus);
   const { plans, reload } = usePlans(billing);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useT } from '@/shared/lib/i18n/useT';
 import type { BillingService } from '@/shared/lib/services/billingService';
 import { useTask } from '@/shared/lib/useTask';
 import { checkEntitlement } from '@/shared/state/plus/entitlement';
@@ -9,7 +9,7 @@ import { Button } from '@/shared/ui/components/Button';
 import { Notice } from '@/shared/ui/components/Notice';
 
 export function ManageButton({ billing }: { billing: BillingService }) {
-  const { t } = useTranslation();
+  const t = useT();
   const dispatch = useAppDispatch();
   const [failed, setFailed] = useState(false);
   const [manage] = useTask(() => {

@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PAID_TOOLS } from '@/shared/domain/plus/policies';
+import { useT } from '@/shared/lib/i18n/useT';
 import { useServices } from '@/shared/lib/services/services';
 import { Button } from '@/shared/ui/components/Button';
 import { Icon } from '@/shared/ui/components/Icon';
@@ -20,7 +20,7 @@ import { Checkout } from './Checkout';
 const BENEFITS = ['scenarios', 'tools', 'noAds'] as const;
 
 export function PaywallScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   const { billing } = useServices();
   const params = useLocalSearchParams();
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PlanId } from '@/shared/domain/plus/entitlement';
+import { useT } from '@/shared/lib/i18n/useT';
 import type { Plan } from '@/shared/lib/services/billingService';
 import { CheckMark } from '@/shared/ui/components/CheckMark';
 import { TappableCard } from '@/shared/ui/components/TappableCard';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function PlanChoice({ plans, chosenId, onChange }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Column role="radiogroup" aria-label={t('plus.plan')} gap="sm">
       {plans.map(({ id, price }) => (

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useTranslation } from 'react-i18next';
 
 import { FREE_SCENARIOS } from '@/shared/domain/plus/policies';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { useServices } from '@/shared/lib/services/services';
 import { selectEntitlement, selectIsPlus } from '@/shared/state/plus/entitlement';
 import { useAppSelector } from '@/shared/state/store';
@@ -13,7 +13,7 @@ import { ListRow, RowContent } from '@/shared/ui/components/ListRow';
 import { ManageButton } from './ManageButton';
 
 export function SubscriptionCard() {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const { billing } = useServices();
   const isPlus = useAppSelector(selectIsPlus);

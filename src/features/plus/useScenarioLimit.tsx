@@ -1,8 +1,8 @@
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FREE_SCENARIOS } from '@/shared/domain/plus/policies';
+import { useT } from '@/shared/lib/i18n/useT';
 import { useTask } from '@/shared/lib/useTask';
 import { selectIsPlus } from '@/shared/state/plus/entitlement';
 import { scenarioData, selectMayAddScenario } from '@/shared/state/scenarios/scenarios';
@@ -11,7 +11,7 @@ import { Dialog } from '@/shared/ui/overlays/Dialog';
 
 /** Runs `add` if there is room for a scenario. If not it offers Plus, and carries on after a purchase. */
 export function useScenarioLimit(add: () => unknown) {
-  const { t } = useTranslation();
+  const t = useT();
   const store = useAppStore();
   const [alerting, setAlerting] = useState(false);
   const upgrading = useRef(false);

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Scenario } from '@/shared/domain/scenario/scenario';
+import { useT } from '@/shared/lib/i18n/useT';
 import { deleteScenarios } from '@/shared/state/scenarios/editScenario';
 import { UNDO_MS } from '@/shared/state/scenarios/photoFiles';
 import { useAppDispatch } from '@/shared/state/store';
@@ -9,7 +9,7 @@ import { useToast } from '@/shared/ui/overlays/Toast';
 
 /** Deletes scenarios and offers Undo. */
 export function useDeleteScenarios() {
-  const { t } = useTranslation();
+  const t = useT();
   const dispatch = useAppDispatch();
   const toast = useToast();
   return useCallback(

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 
+import { useT } from '@/shared/lib/i18n/useT';
 import { Card } from '@/shared/ui/components/Card';
 import { Text } from '@/shared/ui/components/Text';
 import { Column } from '@/shared/ui/layout/Row';
@@ -10,7 +10,7 @@ import { Scroll } from '@/shared/ui/layout/Scroll';
 import { radius, size, space } from '@/shared/ui/theme';
 
 export function AboutScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Screen title={t('about.title')} parent="/settings">
       <Scroll>

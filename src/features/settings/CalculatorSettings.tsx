@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ALL_CHOICES, APR } from '@/shared/domain/deal/fields';
 import { rebateTaxOf } from '@/shared/domain/settings';
 import { FormContext } from '@/shared/lib/form/form';
 import { useLocalForm } from '@/shared/lib/form/useLocalForm';
+import { useT } from '@/shared/lib/i18n/useT';
 import { stopAll } from '@/shared/lib/signal';
 import { selectReferenceApr, settings } from '@/shared/state/settings';
 import { useAppStore } from '@/shared/state/store';
@@ -16,7 +16,7 @@ import { REGION_NAMES } from './names';
 import { useSettings } from './useSettings';
 
 export function CalculatorSettings() {
-  const { t } = useTranslation();
+  const t = useT();
   const [current, change] = useSettings();
   const { region, rebateTaxByRegion } = current;
   return (
@@ -40,7 +40,7 @@ export function CalculatorSettings() {
 const RULES = { referenceAprPct: APR };
 
 function ReferenceRate() {
-  const { t } = useTranslation();
+  const t = useT();
   const store = useAppStore();
   const form = useLocalForm(RULES, settings.select(store.getState()));
 

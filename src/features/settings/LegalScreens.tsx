@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
+import { useT } from '@/shared/lib/i18n/useT';
 import { Card } from '@/shared/ui/components/Card';
 import { Text } from '@/shared/ui/components/Text';
 import { Screen } from '@/shared/ui/layout/Screen';
 import { Scroll } from '@/shared/ui/layout/Scroll';
 
 function LegalScreen({ page }: { page: 'terms' | 'privacy' }) {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Screen modal title={t(`legal.${page}.title`)} parent="/settings">
       <Scroll>

@@ -1,9 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { matcherFor, searchable } from '@/shared/domain/search';
 import { regionalSettings } from '@/shared/domain/settings';
+import { useT } from '@/shared/lib/i18n/useT';
 import { BlankSlate } from '@/shared/ui/components/BlankSlate';
 import { CheckMark } from '@/shared/ui/components/CheckMark';
 import { ListRow } from '@/shared/ui/components/ListRow';
@@ -46,7 +46,7 @@ interface Props {
 }
 
 function Picker({ topic, names, current, onPick }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const [query, setQuery] = useState('');
   const choices = useMemo(
     () =>

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Globe from 'lucide-react-native/icons/globe';
-import { useTranslation } from 'react-i18next';
 
 import { DISTANCE_UNITS } from '@/shared/domain/units';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Card } from '@/shared/ui/components/Card';
 import { ListRow } from '@/shared/ui/components/ListRow';
 import { Text } from '@/shared/ui/components/Text';
@@ -16,7 +16,7 @@ import { useSettings } from './useSettings';
 const EXAMPLE_AMOUNT = 123_456;
 
 export function RegionSettings() {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const [{ region, currency, unit }, change] = useSettings();
   return (

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useTranslation } from 'react-i18next';
 
 import { SubscriptionCard } from '@/features/plus/SubscriptionCard';
 import { THEMES } from '@/shared/domain/settings';
+import { useT } from '@/shared/lib/i18n/useT';
 import { useServices } from '@/shared/lib/services/services';
 import { Card } from '@/shared/ui/components/Card';
 import { ListRow } from '@/shared/ui/components/ListRow';
@@ -20,7 +20,7 @@ import { SyncCard } from './sync/SyncCard';
 import { useSettings } from './useSettings';
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   const services = useServices();
   const [{ theme, locale }, change] = useSettings();
   return (

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useT } from '@/shared/lib/i18n/useT';
 import { useTask } from '@/shared/lib/useTask';
 import { Button } from '@/shared/ui/components/Button';
 import { Notice } from '@/shared/ui/components/Notice';
@@ -21,7 +21,7 @@ interface Props {
 
 /** The sheet for adding or editing one entry of a log: a fill-up or a trip. */
 export function EntrySheet({ title, unsaved, onSave, deletion, onClose, children }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const [failed, setFailed] = useState(false);
   const [question, setQuestion] = useState<'discard' | 'delete'>();
   const stay = () => setQuestion(undefined);

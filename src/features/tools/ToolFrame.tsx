@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PlusOnly } from '@/features/plus/PlusOnly';
 import type { PaidTool } from '@/shared/domain/plus/policies';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Screen } from '@/shared/ui/layout/Screen';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
 
 /** A tool's screen, for subscribers only. */
 export function ToolFrame({ tool, ...screen }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <PlusOnly tool={tool}>
       <Screen wide title={t(`tools.list.${tool}.title`)} parent="/tools" {...screen} />

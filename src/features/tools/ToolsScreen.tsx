@@ -4,10 +4,10 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Lock from 'lucide-react-native/icons/lock';
 import Route from 'lucide-react-native/icons/route';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
-import { useTranslation } from 'react-i18next';
 
 import { paywallFor } from '@/features/plus/PlusOnly';
 import { PAID_TOOLS } from '@/shared/domain/plus/policies';
+import { useT } from '@/shared/lib/i18n/useT';
 import { selectIsPlus } from '@/shared/state/plus/entitlement';
 import { useLoad } from '@/shared/state/records/useLoad';
 import { useAppSelector } from '@/shared/state/store';
@@ -30,7 +30,7 @@ const ICONS = {
 };
 
 export function ToolsScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   const isPlus = useAppSelector(selectIsPlus);
   useLoad(tripRecording);
   const recording = useAppSelector(selectIsRecording);

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDealWords } from '@/features/deal/useDealWords';
 import { type CalendarDay, fromCalendarDay } from '@/shared/domain/calendar';
 import { decimalsOf, fromMetric } from '@/shared/domain/entry/rules';
@@ -7,10 +5,11 @@ import type { CostPerKm } from '@/shared/domain/fuel/intervals';
 import { currencyDecimals } from '@/shared/domain/money';
 import { METRES_PER_KM } from '@/shared/domain/trips/trip';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 
 /** Metric values as the tools show them: in the user's unit, with its name. */
 export function useToolWords() {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const { list } = useDealWords();
   const { context } = formats;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { nameProblem, tidyName } from '@/shared/domain/scenario/edits';
 import { MAX_NAME_LENGTH } from '@/shared/domain/scenario/scenario';
+import { useT } from '@/shared/lib/i18n/useT';
 import { useTask } from '@/shared/lib/useTask';
 import { Button } from '@/shared/ui/components/Button';
 import { Notice } from '@/shared/ui/components/Notice';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function NameSheet({ title, suggestion, onSave, onClose }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const [text, setText] = useState(suggestion);
   const [failed, setFailed] = useState(false);
   const name = tidyName(text);

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useScenarioLimit } from '@/features/plus/useScenarioLimit';
 import { withDefaults } from '@/shared/domain/deal/fields';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { createScenario } from '@/shared/state/scenarios/createScenario';
 import { useAppDispatch } from '@/shared/state/store';
 import { Button } from '@/shared/ui/components/Button';
@@ -14,7 +14,7 @@ import { useEditor, useHasResult } from '../dealEditor';
 import { NameSheet } from './NameSheet';
 
 export function SaveButton({ name }: { name?: string }) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const dispatch = useAppDispatch();
   const editor = useEditor();

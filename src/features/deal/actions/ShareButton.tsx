@@ -1,8 +1,8 @@
 import Link from 'lucide-react-native/icons/link';
-import { useTranslation } from 'react-i18next';
 
 import { encodeDeal } from '@/shared/domain/scenario/dealLink';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { linkTo, shareText } from '@/shared/lib/sharing/share';
 import { ExportButton } from '@/shared/ui/components/ExportButton';
 import { useToast } from '@/shared/ui/overlays/Toast';
@@ -11,7 +11,7 @@ import { useEditor, useHasResult } from '../dealEditor';
 import { useDealWords } from '../useDealWords';
 
 export function ShareButton({ name = '' }: { name?: string }) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const words = useDealWords();
   const toast = useToast();

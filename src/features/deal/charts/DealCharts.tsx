@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { costBreakdown, type CostPartName } from '@/shared/domain/analysis/costBreakdown';
@@ -6,6 +5,7 @@ import { scheduleOf } from '@/shared/domain/analysis/schedule';
 import { scheduleByYear } from '@/shared/domain/analysis/scheduleTotals';
 import type { PricedDeal } from '@/shared/domain/deal/evaluate';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Donut, StackedBars, Swatch } from '@/shared/ui/charts';
 import { Card } from '@/shared/ui/components/Card';
 import { FigureRow } from '@/shared/ui/components/FigureRow';
@@ -35,7 +35,7 @@ const PART_COLORS: Record<CostPartName, ColorName> = {
 };
 
 function WhereTheMoneyGoes({ deal, result }: PricedDeal) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const parts = costBreakdown(deal, result);
   const slices = parts.filter(({ share }) => share > 0);
@@ -73,7 +73,7 @@ function WhereTheMoneyGoes({ deal, result }: PricedDeal) {
 }
 
 function PaymentsByYear({ deal, result }: PricedDeal) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const years = scheduleByYear(scheduleOf(deal, result), deal.currency);
   const series = [

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   DEFAULT_DEPRECIATION_PCT,
   UNDERWATER_RULES,
@@ -9,6 +7,7 @@ import type { Deal } from '@/shared/domain/deal/fields';
 import type { LoanResult } from '@/shared/domain/deal/loan';
 import { FormContext, useReading } from '@/shared/lib/form/form';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Lines } from '@/shared/ui/charts';
 import { Card } from '@/shared/ui/components/Card';
 import { NumberField } from '@/shared/ui/form/NumberField';
@@ -17,7 +16,7 @@ import { useEditor } from '../dealEditor';
 import { useDealWords } from '../useDealWords';
 
 export function UnderwaterChart({ deal, result }: { deal: Deal; result: LoanResult }) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const words = useDealWords();
   const form = useEditor().sideForm('valueLoss', UNDERWATER_RULES);

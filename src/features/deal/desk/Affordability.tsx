@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AFFORD_RULES, affordablePrice, neededToAfford } from '@/shared/domain/analysis/afford';
 import { withDefaults } from '@/shared/domain/deal/fields';
 import { withValues } from '@/shared/domain/entry/entries';
 import { FormContext, useReading } from '@/shared/lib/form/form';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Button } from '@/shared/ui/components/Button';
 import { ResultPanel } from '@/shared/ui/components/ResultPanel';
 import { Text } from '@/shared/ui/components/Text';
@@ -17,7 +17,7 @@ import { DealField } from '../form/DealField';
 import { useDealWords } from '../useDealWords';
 
 export function Affordability({ onDone }: { onDone: () => void }) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const words = useDealWords();
   const editor = useEditor();

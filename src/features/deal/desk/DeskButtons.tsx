@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { keysOf } from '@/shared/domain/objects';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Button } from '@/shared/ui/components/Button';
 import { lazyComponent } from '@/shared/ui/layout/lazyComponent';
 import { Pair } from '@/shared/ui/layout/Row';
@@ -14,7 +14,7 @@ const QUESTIONS = {
 
 /** The two ways of working backwards from a payment. */
 export function DeskButtons() {
-  const { t } = useTranslation();
+  const t = useT();
   const [asked, setAsked] = useState<keyof typeof QUESTIONS>();
   const Question = asked && QUESTIONS[asked];
   const close = () => setAsked(undefined);

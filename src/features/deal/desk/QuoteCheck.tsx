@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { checkQuote, QUOTE_RULES } from '@/shared/domain/analysis/quote/checkQuote';
 import { withDefaults } from '@/shared/domain/deal/fields';
 import { validValues } from '@/shared/domain/entry/entries';
 import { FormContext, useReading } from '@/shared/lib/form/form';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Button } from '@/shared/ui/components/Button';
 import { FigureTile } from '@/shared/ui/components/FigureTile';
 import { Notice } from '@/shared/ui/components/Notice';
@@ -18,7 +18,7 @@ import { useDealWords } from '../useDealWords';
 import { QuoteFinding } from './QuoteFinding';
 
 export function QuoteCheck({ onDone }: { onDone: () => void }) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const words = useDealWords();
   const editor = useEditor();

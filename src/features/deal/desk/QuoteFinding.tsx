@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { ImpliedRate, QuoteCheck } from '@/shared/domain/analysis/quote/types';
 import type { Deal } from '@/shared/domain/deal/fields';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { FigureRow } from '@/shared/ui/components/FigureRow';
 import { Notice } from '@/shared/ui/components/Notice';
 import { Text } from '@/shared/ui/components/Text';
@@ -11,7 +10,7 @@ import { useDealWords } from '../useDealWords';
 
 /** What a quote comes to: one plain sentence, then the figures that would explain it. */
 export function QuoteFinding({ check, deal }: { check: QuoteCheck; deal: Deal }) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const words = useDealWords();
   const money = (amount: number) => formats.money(amount, deal.currency);

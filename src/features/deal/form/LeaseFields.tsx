@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { ALL_CHOICES } from '@/shared/domain/deal/fields';
 import { aprToMoneyFactor, residualToPct } from '@/shared/domain/deal/leaseTerms';
 import {
@@ -9,6 +7,7 @@ import {
   type ToggleSide,
 } from '@/shared/domain/deal/leaseToggles';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Card } from '@/shared/ui/components/Card';
 import { FigureRow } from '@/shared/ui/components/FigureRow';
 import { Segmented } from '@/shared/ui/components/Segmented';
@@ -20,7 +19,7 @@ import { ReferenceRateOffer } from './ReferenceRateOffer';
 import { TermChips } from './TermChips';
 
 export function LeaseFields() {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <>
       <Card title={t('deal.sections.deal')}>
@@ -47,7 +46,7 @@ export function LeaseFields() {
 }
 
 function Toggle({ name }: { name: 'rateInput' | 'residualInput' }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { form } = useEditor();
   return (
     <Segmented<ToggleSide>
@@ -62,7 +61,7 @@ function Toggle({ name }: { name: 'rateInput' | 'residualInput' }) {
 }
 
 function Residual() {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const name = useDealValue(({ input }) =>
     input.residualInput === 'pct' ? 'residualPct' : 'residualValue',
@@ -91,7 +90,7 @@ function Residual() {
 }
 
 function Rate() {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const asFactor = useDealValue(({ input }) => input.rateInput === 'mf');
   const apr = useDealValue(({ input }) => enteredApr(input));

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useT } from '@/shared/lib/i18n/useT';
 import { Card } from '@/shared/ui/components/Card';
 import { Pair } from '@/shared/ui/layout/Row';
 
@@ -8,7 +7,7 @@ import { ReferenceRateOffer } from './ReferenceRateOffer';
 import { TermChips } from './TermChips';
 
 export function LoanFields() {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Card title={t('deal.sections.deal')}>
       <Pair>

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import type { DealReading } from '@/shared/domain/deal/dealEntries';
 import {
   ALL_CHOICES,
@@ -10,6 +8,7 @@ import {
 } from '@/shared/domain/deal/fields';
 import { CONTRACT_OPTIONS, countOptionsInUse, isChoice } from '@/shared/domain/deal/options';
 import { withText } from '@/shared/domain/entry/entries';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Fold } from '@/shared/ui/components/Fold';
 import { ChoiceField } from '@/shared/ui/form/ChoiceField';
 
@@ -21,7 +20,7 @@ const holdsAnError = ({ input, invalid, evaluation }: DealReading) =>
   (evaluation.status === 'impossible' && evaluation.problem === 'finalPaymentTooHigh');
 
 export function MoreOptions() {
-  const { t } = useTranslation();
+  const t = useT();
   const { type } = useEditor();
   const count = useDealValue(({ input }) => countOptionsInUse(input));
   const reveal = useDealValue(holdsAnError);
@@ -50,7 +49,7 @@ function Option({ name }: { name: DealNumber | DealChoice }) {
 }
 
 function Choice({ name }: { name: DealChoice }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { form } = useEditor();
   return (
     <ChoiceField<DealChoices[DealChoice]>

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { withText, withValues } from '@/shared/domain/entry/entries';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { selectReferenceApr } from '@/shared/state/settings';
 import { useAppSelector } from '@/shared/state/store';
 import { Button } from '@/shared/ui/components/Button';
@@ -12,7 +11,7 @@ const RATE_FIELDS = ['aprPct', 'moneyFactor'] as const;
 
 /** Offers the rate from Settings while the rate field is empty. */
 export function ReferenceRateOffer() {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const { form } = useEditor();
   const aprPct = useAppSelector(selectReferenceApr);

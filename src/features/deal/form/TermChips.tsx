@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { USUAL_TERMS } from '@/shared/domain/deal/fields';
 import { withText } from '@/shared/domain/entry/entries';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Segmented } from '@/shared/ui/components/Segmented';
 
 import { useDealValue, useEditor } from '../dealEditor';
 
 export function TermChips() {
-  const { t } = useTranslation();
+  const t = useT();
   const { type, form } = useEditor();
   const term = useDealValue(({ input }) => input.termMonths);
   return (

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { tradeEquity } from '@/shared/domain/deal/trade';
 import { useForm } from '@/shared/lib/form/form';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Card } from '@/shared/ui/components/Card';
 import { FigureRow } from '@/shared/ui/components/FigureRow';
 import { Pair } from '@/shared/ui/layout/Row';
@@ -11,7 +10,7 @@ import { useDealValue } from '../dealEditor';
 import { DealField } from './DealField';
 
 export function TradeAndTaxFields() {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Card title={t('deal.sections.tradeAndTax')}>
       <Pair>
@@ -29,7 +28,7 @@ export function TradeAndTaxFields() {
 }
 
 function Equity() {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const { currency } = useForm().read().entries.context;
   const tradeValue = useDealValue(({ input }) => input.tradeValue ?? 0);

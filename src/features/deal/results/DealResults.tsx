@@ -1,8 +1,8 @@
 import { memo, useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { PricedDeal } from '@/shared/domain/deal/evaluate';
 import { keysOf } from '@/shared/domain/objects';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Notice } from '@/shared/ui/components/Notice';
 import { Segmented } from '@/shared/ui/components/Segmented';
 import { lazyComponent } from '@/shared/ui/layout/lazyComponent';
@@ -19,7 +19,7 @@ const VIEWS = {
 type ViewName = keyof typeof VIEWS;
 
 export function DealResults() {
-  const { t } = useTranslation();
+  const t = useT();
   const [view, setView] = useState<ViewName>('summary');
   // The payment is drawn first, and the detail below it follows a moment later.
   const evaluation = useDeferredValue(useDealReading(useEditor()).evaluation);
@@ -42,7 +42,7 @@ const ViewTabs = memo(function ViewTabs({
   view: ViewName;
   onChange: (view: ViewName) => void;
 }) {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Segmented
       tabs

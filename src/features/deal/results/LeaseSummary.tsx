@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Deal } from '@/shared/domain/deal/fields';
 import type { LeaseResult } from '@/shared/domain/deal/lease';
 import { dec } from '@/shared/domain/money';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Card } from '@/shared/ui/components/Card';
 import { Text } from '@/shared/ui/components/Text';
 
 import { Line } from './Line';
 
 export function LeaseSummary({ deal, result }: { deal: Deal; result: LeaseResult }) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const { signing } = result;
   const laterPayments = result.paymentCount - 1;

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Deal } from '@/shared/domain/deal/fields';
 import type { LoanResult } from '@/shared/domain/deal/loan';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Card } from '@/shared/ui/components/Card';
 import { Fold } from '@/shared/ui/components/Fold';
 import { Text } from '@/shared/ui/components/Text';
@@ -12,7 +11,7 @@ import { Line } from './Line';
 const OtherTerms = lazyComponent(async () => (await import('./OtherTerms')).OtherTerms);
 
 export function LoanSummary({ deal, result }: { deal: Deal; result: LoanResult }) {
-  const { t } = useTranslation();
+  const t = useT();
   const tax = <Line main name="tax" amount={result.tax} />;
   const taxFinanced = deal.loanTaxPaid === 'financed';
   return (

@@ -1,15 +1,14 @@
-import { useTranslation } from 'react-i18next';
-
 import { loanAtUsualTerms } from '@/shared/domain/analysis/loanTerms';
 import type { Deal } from '@/shared/domain/deal/fields';
 import { withText } from '@/shared/domain/entry/entries';
 import { useForm } from '@/shared/lib/form/form';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Table } from '@/shared/ui/components/Table';
 import { Text } from '@/shared/ui/components/Text';
 
 export function OtherTerms({ deal }: { deal: Deal }) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const form = useForm();
   return (

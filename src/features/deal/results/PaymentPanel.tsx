@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { ResultPanel } from '@/shared/ui/components/ResultPanel';
 
 import { useDealReading, useEditor } from '../dealEditor';
 import { useDealWords } from '../useDealWords';
 
 export function PaymentPanel() {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const words = useDealWords();
   const reading = useDealReading(useEditor());

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { againstReferenceRate } from '@/shared/domain/analysis/referenceRate';
 import type { PricedDeal } from '@/shared/domain/deal/evaluate';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { selectReferenceApr } from '@/shared/state/settings';
 import { useAppSelector } from '@/shared/state/store';
 import { Notice } from '@/shared/ui/components/Notice';
@@ -28,7 +27,7 @@ export function Summary({ deal, result }: PricedDeal) {
 }
 
 function AgainstReference({ deal, result, aprPct }: PricedDeal & { aprPct: number }) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const words = useDealWords();
   const effect = againstReferenceRate(deal, result, aprPct);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EXTRA_PAYMENT_RULES } from '@/shared/domain/analysis/extraPayments';
 import {
@@ -13,6 +12,7 @@ import { validValues } from '@/shared/domain/entry/entries';
 import { currencyDecimals, sum } from '@/shared/domain/money';
 import { FormContext, useReading } from '@/shared/lib/form/form';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { shareCsv } from '@/shared/lib/sharing/csv';
 import { ExportButton } from '@/shared/ui/components/ExportButton';
 import { Table, type TableRow } from '@/shared/ui/components/Table';
@@ -37,7 +37,7 @@ export function DealSchedule({ deal, result }: PricedDeal) {
 }
 
 function ScheduleTable({ deal, result, extras }: PricedDeal & { extras?: ExtraPayments }) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const [openYear, setOpenYear] = useState<number>();
   const { type, currency } = deal;

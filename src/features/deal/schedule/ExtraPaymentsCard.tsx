@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { extraPaymentSavings } from '@/shared/domain/analysis/extraPayments';
 import type { ExtraPayments } from '@/shared/domain/analysis/schedule';
 import type { Deal } from '@/shared/domain/deal/fields';
 import type { LoanResult } from '@/shared/domain/deal/loan';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { FigureTile } from '@/shared/ui/components/FigureTile';
 import { Fold } from '@/shared/ui/components/Fold';
 import { Notice } from '@/shared/ui/components/Notice';
@@ -19,7 +18,7 @@ interface Props {
 }
 
 export function ExtraPaymentsCard({ deal, result, extras }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const savings =
     extras?.monthlyExtra || extras?.oneOffAmount

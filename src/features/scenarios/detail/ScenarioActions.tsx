@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ShareButton } from '@/features/deal/actions/ShareButton';
 import { useEditor } from '@/features/deal/dealEditor';
@@ -10,6 +9,7 @@ import { useScenarioLimit } from '@/features/plus/useScenarioLimit';
 import { dealRow } from '@/shared/domain/scenario/dealRow';
 import { withDeal, withSuffix } from '@/shared/domain/scenario/edits';
 import type { Scenario } from '@/shared/domain/scenario/scenario';
+import { useT } from '@/shared/lib/i18n/useT';
 import { shareCsv } from '@/shared/lib/sharing/csv';
 import { duplicateScenario } from '@/shared/state/scenarios/createScenario';
 import { useAppDispatch } from '@/shared/state/store';
@@ -22,7 +22,7 @@ import { useToast } from '@/shared/ui/overlays/Toast';
 import { useDeleteScenarios } from '../useDeleteScenarios';
 
 export function ScenarioActions({ scenario }: { scenario: Scenario }) {
-  const { t } = useTranslation();
+  const t = useT();
   const dispatch = useAppDispatch();
   const toast = useToast();
   const editor = useEditor();

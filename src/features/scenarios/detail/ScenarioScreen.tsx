@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NameSheet } from '@/features/deal/actions/NameSheet';
 import { createDealEditor } from '@/features/deal/dealEditor';
@@ -11,6 +10,7 @@ import { DeskButtons } from '@/features/deal/desk/DeskButtons';
 import { AdBanner } from '@/features/plus/AdBanner';
 import type { Scenario } from '@/shared/domain/scenario/scenario';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { useLoad } from '@/shared/state/records/useLoad';
 import { renameScenario } from '@/shared/state/scenarios/editScenario';
 import { scenarioData, selectScenario } from '@/shared/state/scenarios/scenarios';
@@ -27,7 +27,7 @@ import { ScenarioActions } from './ScenarioActions';
 import { PhotoStrip } from '../photos/PhotoStrip';
 
 export function ScenarioScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   const { context } = useFormats();
   const id = String(useLocalSearchParams().id);
   const loading = useLoad(scenarioData);
@@ -78,7 +78,7 @@ function EditableScenario({ scenario }: { scenario: Scenario }) {
 }
 
 function Rename({ scenario: { id, name } }: { scenario: Scenario }) {
-  const { t } = useTranslation();
+  const t = useT();
   const dispatch = useAppDispatch();
   const [open, setOpen] = useState(false);
   return (

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import CarFront from 'lucide-react-native/icons/car-front';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDealWords } from '@/features/deal/useDealWords';
 import { evaluationOf } from '@/shared/domain/scenario/listing';
 import type { Scenario } from '@/shared/domain/scenario/scenario';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { CheckMark } from '@/shared/ui/components/CheckMark';
 import { FigureTile } from '@/shared/ui/components/FigureTile';
 import { IconTile } from '@/shared/ui/components/IconTile';
@@ -28,7 +28,7 @@ interface Props {
 }
 
 export const ScenarioCard = memo(function ScenarioCard({ scenario, selected, onToggle }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const words = useDealWords();
   const deleteScenarios = useDeleteScenarios();

@@ -1,11 +1,11 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { searchScenarios, sortScenarios } from '@/shared/domain/scenario/listing';
 import type { Scenario } from '@/shared/domain/scenario/scenario';
 import { SORT_ORDERS } from '@/shared/domain/scenario/sortOrders';
+import { useT } from '@/shared/lib/i18n/useT';
 import { lastUsed } from '@/shared/state/settings';
 import { useAppDispatch, useAppSelector } from '@/shared/state/store';
 import { BlankSlate } from '@/shared/ui/components/BlankSlate';
@@ -27,7 +27,7 @@ interface Props {
 }
 
 export function ScenarioList({ scenarios, selectedIds, onToggle }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const dispatch = useAppDispatch();
   const { sortOrder } = useAppSelector(lastUsed.select);
   const refreshControl = usePullToSync();

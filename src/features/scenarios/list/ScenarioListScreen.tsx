@@ -1,8 +1,8 @@
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useT } from '@/shared/lib/i18n/useT';
 import { useLoad } from '@/shared/state/records/useLoad';
 import { scenarioData, selectScenarios } from '@/shared/state/scenarios/scenarios';
 import { useAppSelector } from '@/shared/state/store';
@@ -20,7 +20,7 @@ import { StartButtons } from './StartButtons';
 import { usePullToSync } from './usePullToSync';
 
 export function ScenarioListScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   const loading = useLoad(scenarioData);
   const saved = useAppSelector(selectScenarios);
   const refreshControl = usePullToSync();

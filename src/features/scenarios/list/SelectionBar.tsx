@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { COMPARE_LIMITS } from '@/shared/domain/analysis/compare';
 import type { Scenario } from '@/shared/domain/scenario/scenario';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Button } from '@/shared/ui/components/Button';
 import { IconButton } from '@/shared/ui/components/IconButton';
 import { Row } from '@/shared/ui/layout/Row';
@@ -13,7 +13,7 @@ import { Pinned } from '@/shared/ui/layout/Screen';
 import { useDeleteScenarios } from '../useDeleteScenarios';
 
 export function SelectionBar({ selected, onDone }: { selected: Scenario[]; onDone: () => void }) {
-  const { t } = useTranslation();
+  const t = useT();
   const deleteScenarios = useDeleteScenarios();
   const count = selected.length;
   const comparable = count >= COMPARE_LIMITS.min && count <= COMPARE_LIMITS.max;

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { DEAL_TYPES } from '@/shared/domain/deal/fields';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Button } from '@/shared/ui/components/Button';
 
 export function StartButtons({ onStart }: { onStart?: () => void }) {
-  const { t } = useTranslation();
+  const t = useT();
   return DEAL_TYPES.map((type) => (
     <Button
       key={type}

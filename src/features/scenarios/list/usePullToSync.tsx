@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
+import { useT } from '@/shared/lib/i18n/useT';
 import { useServices } from '@/shared/lib/services/services';
 import { useTask } from '@/shared/lib/useTask';
 import { settings } from '@/shared/state/settings';
@@ -11,7 +11,7 @@ import { useTheme } from '@/shared/ui/theme';
 
 /** On Android the scroll view hands itself in as `children`, with its style. */
 function SyncRefreshControl(props: Partial<RefreshControlProps>) {
-  const { t } = useTranslation();
+  const t = useT();
   const { colors } = useTheme();
   const store = useAppStore();
   const toast = useToast();

@@ -1,11 +1,11 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { MAX_PHOTOS, type Scenario } from '@/shared/domain/scenario/scenario';
 import type { PhotoSource } from '@/shared/lib/device/photoPicker';
+import { useT } from '@/shared/lib/i18n/useT';
 import { addPhotos, type PhotoProblem } from '@/shared/state/scenarios/addPhotos';
 import { useAppDispatch } from '@/shared/state/store';
 import { Card } from '@/shared/ui/components/Card';
@@ -21,7 +21,7 @@ import { Thumbnail } from './PhotoImage';
 import { PhotoViewer } from './PhotoViewer';
 
 export function PhotoStrip({ scenario }: { scenario: Scenario }) {
-  const { t } = useTranslation();
+  const t = useT();
   const dispatch = useAppDispatch();
   const [problem, setProblem] = useState<PhotoProblem>();
   const [viewing, setViewing] = useState<number>();

@@ -4,11 +4,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Scenario } from '@/shared/domain/scenario/scenario';
+import { useT } from '@/shared/lib/i18n/useT';
 import { removePhoto } from '@/shared/state/scenarios/photoFiles';
 import { useAppDispatch } from '@/shared/state/store';
 import { IconButton } from '@/shared/ui/components/IconButton';
@@ -28,7 +28,7 @@ interface Props {
 }
 
 export function PhotoViewer({ scenario, index, onShow }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();

@@ -1,12 +1,12 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BackupError } from '@/shared/domain/backup/limits';
 import { toCalendarDay } from '@/shared/domain/calendar';
 import { keysOf } from '@/shared/domain/objects';
 import { pickFile } from '@/shared/lib/device/pickFile';
+import { useT } from '@/shared/lib/i18n/useT';
 import { shareFile } from '@/shared/lib/sharing/share';
 import { useTask } from '@/shared/lib/useTask';
 import { backUp } from '@/shared/state/backup/backUp';
@@ -23,7 +23,7 @@ import { useToast } from '@/shared/ui/overlays/Toast';
 import { SetAsideRow } from './SetAsideRow';
 
 export function BackupCard() {
-  const { t } = useTranslation();
+  const t = useT();
   const dispatch = useAppDispatch();
   const toast = useToast();
   const [failure, setFailure] = useState<string>();

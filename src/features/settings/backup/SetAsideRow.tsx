@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useT } from '@/shared/lib/i18n/useT';
 import { textFile } from '@/shared/lib/sharing/fileTypes';
 import { shareFile } from '@/shared/lib/sharing/share';
 import { readSetAside } from '@/shared/lib/storage/recordStorage';
@@ -11,7 +11,7 @@ import { RowContent } from '@/shared/ui/components/ListRow';
 
 /** Hands over the raw text of records that couldn't be read. Shown only when there are some. */
 export function SetAsideRow() {
-  const { t } = useTranslation();
+  const t = useT();
   const newlyFound = useAppSelector((state) => state.records.unreadable);
   const [records, setRecords] = useState<Awaited<ReturnType<typeof readSetAside>>>([]);
   useEffect(() => void readSetAside().then(setRecords, () => undefined), [newlyFound]);

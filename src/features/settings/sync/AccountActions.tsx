@@ -1,7 +1,7 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useT } from '@/shared/lib/i18n/useT';
 import { useAppDispatch } from '@/shared/state/store';
 import { deleteAccount, signOut } from '@/shared/state/sync/signIn';
 import { problemOf, type SyncProblem } from '@/shared/state/sync/status';
@@ -13,7 +13,7 @@ import { Dialog } from '@/shared/ui/overlays/Dialog';
 import { useToast } from '@/shared/ui/overlays/Toast';
 
 export function AccountActions({ email }: { email: string | undefined }) {
-  const { t } = useTranslation();
+  const t = useT();
   const dispatch = useAppDispatch();
   const toast = useToast();
   const [deleting, setDeleting] = useState<{ problem?: SyncProblem }>();

@@ -1,10 +1,10 @@
 import { router, useNavigation } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SIGN_IN_LIMITS } from '@/shared/domain/sync/limits';
 import { codeSchema, type Session } from '@/shared/domain/sync/protocol';
+import { useT } from '@/shared/lib/i18n/useT';
 import type { SyncService } from '@/shared/lib/sync/syncService';
 import { useTask } from '@/shared/lib/useTask';
 import { selectScenarios } from '@/shared/state/scenarios/scenarios';
@@ -30,7 +30,7 @@ interface Props {
 }
 
 export function CodeStep({ service, email, onBack }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const { dispatch, getState } = useAppStore();
   const navigation = useNavigation();
   const toast = useToast();

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { emailSchema } from '@/shared/domain/sync/protocol';
+import { useT } from '@/shared/lib/i18n/useT';
 import type { SyncService } from '@/shared/lib/sync/syncService';
 import { useTask } from '@/shared/lib/useTask';
 import { Button } from '@/shared/ui/components/Button';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function EmailStep({ service, suggestion, onSent }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const [typed, setTyped] = useState(suggestion);
   const { error, setError, explain } = useSignInError();
 

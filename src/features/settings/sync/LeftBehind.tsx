@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { isLive } from '@/shared/domain/scenario/scenario';
 import { describeSize, SYNC_LIMITS } from '@/shared/domain/sync/limits';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { useAppDispatch, useAppSelector } from '@/shared/state/store';
 import { retryFailedPhotos } from '@/shared/state/sync/photoTransfers';
 import { selectFailedPhotos, selectRejected, selectUnreadableIds } from '@/shared/state/sync/queue';
@@ -17,7 +16,7 @@ const PHOTO_LIMITS = {
 
 /** The deals and photos that sync had to pass over, and what to do about them. */
 export function LeftBehind() {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const dispatch = useAppDispatch();
   const rejected = useAppSelector(selectRejected);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useT } from '@/shared/lib/i18n/useT';
 import { useServices } from '@/shared/lib/services/services';
 import type { SyncService } from '@/shared/lib/sync/syncService';
 import { useLoad } from '@/shared/state/records/useLoad';
@@ -15,7 +15,7 @@ import { EmailStep } from './EmailStep';
 import { Unavailable } from './Unavailable';
 
 export function SignInScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   const { sync } = useServices();
   const loading = useLoad(syncData);
   return (

@@ -1,6 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useTranslation } from 'react-i18next';
 
+import { useT } from '@/shared/lib/i18n/useT';
 import { useServices } from '@/shared/lib/services/services';
 import { useLoad } from '@/shared/state/records/useLoad';
 import { useAppSelector } from '@/shared/state/store';
@@ -16,7 +16,7 @@ import { SyncStatus } from './SyncStatus';
 import { Unavailable } from './Unavailable';
 
 export function SyncCard() {
-  const { t } = useTranslation();
+  const t = useT();
   const { sync } = useServices();
   const [{ syncEnabled }, change] = useSettings();
   const loading = useLoad(syncData);

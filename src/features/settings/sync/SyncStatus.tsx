@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { useAppSelector } from '@/shared/state/store';
 import { syncProgress } from '@/shared/state/sync/account';
 import { selectWaitingCount } from '@/shared/state/sync/queue';
@@ -13,7 +13,7 @@ import { SyncNowButton } from './SyncNowButton';
 import { Unavailable } from './Unavailable';
 
 export function SyncStatus() {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const { movedAt } = useAppSelector(syncProgress.select);
   const { problem, syncedAt = movedAt } = useAppSelector(selectSyncStatus);

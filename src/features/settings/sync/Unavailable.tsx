@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
+import { useT } from '@/shared/lib/i18n/useT';
 import type { SyncProblem } from '@/shared/state/sync/status';
 import { Button } from '@/shared/ui/components/Button';
 import { Notice } from '@/shared/ui/components/Notice';
@@ -8,7 +8,7 @@ import { Notice } from '@/shared/ui/components/Notice';
 import { SyncNowButton } from './SyncNowButton';
 
 export function Unavailable({ reason }: { reason: SyncProblem | 'signedOut' | 'noServer' }) {
-  const { t } = useTranslation();
+  const t = useT();
   const needsSignIn = reason === 'signedOut' || reason === 'unauthorized';
   return (
     <Notice

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SIGN_IN_LIMITS } from '@/shared/domain/sync/limits';
+import { useT } from '@/shared/lib/i18n/useT';
 import { SyncError } from '@/shared/lib/sync/syncService';
 import { problemOf } from '@/shared/state/sync/status';
 
@@ -9,7 +9,7 @@ const REFUSALS = ['invalid_code', 'address_refused', 'too_many_codes', 'mail_una
 
 /** The message under a sign-in field. `explain` sets it from a failed call. */
 export function useSignInError() {
-  const { t } = useTranslation();
+  const t = useT();
   const [error, setError] = useState<string>();
 
   function explain(failure: unknown) {

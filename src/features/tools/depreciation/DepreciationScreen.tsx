@@ -1,5 +1,4 @@
 import { useDeferredValue, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { evaluateDepreciation } from '@/shared/domain/depreciation/depreciation';
 import {
@@ -11,6 +10,7 @@ import {
 import { withText } from '@/shared/domain/entry/entries';
 import { FormContext, useReading } from '@/shared/lib/form/form';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { useDraftForm } from '@/shared/state/drafts';
 import { Card } from '@/shared/ui/components/Card';
 import { ResultPanel } from '@/shared/ui/components/ResultPanel';
@@ -24,7 +24,7 @@ import { useToolWords } from '../useToolWords';
 import { DepreciationYears } from './DepreciationYears';
 
 export function DepreciationScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   const { money, context } = useFormats();
   const words = useToolWords();
   const form = useDraftForm('depreciation', DEPRECIATION_NUMBERS);

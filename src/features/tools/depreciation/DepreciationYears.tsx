@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { DepreciationResult } from '@/shared/domain/depreciation/depreciation';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Lines } from '@/shared/ui/charts';
 import { Card } from '@/shared/ui/components/Card';
 import { Table } from '@/shared/ui/components/Table';
@@ -12,7 +12,7 @@ export const DepreciationYears = memo(function DepreciationYears({
 }: {
   result: DepreciationResult;
 }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { money, shortMoney } = useFormats();
   const { table, finalValue, totalDepreciation } = result;
   const values = [...table.map(({ openingValue }) => openingValue), finalValue];

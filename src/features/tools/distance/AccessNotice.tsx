@@ -1,7 +1,7 @@
 import { sendIntent } from 'expo-linking';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { useT } from '@/shared/lib/i18n/useT';
 import { useAppDispatch, useAppSelector } from '@/shared/state/store';
 import { selectAccess, selectIsRecording } from '@/shared/state/trips/recordingState';
 import { recheckAccess } from '@/shared/state/trips/tripRecording';
@@ -11,7 +11,7 @@ import { SystemSettingsLink } from '@/shared/ui/components/SystemSettingsLink';
 
 /** Says what keeps a trip from being recorded, or from being recorded in the background. */
 export function AccessNotice() {
-  const { t } = useTranslation();
+  const t = useT();
   const dispatch = useAppDispatch();
   const access = useAppSelector(selectAccess);
   const recording = useAppSelector(selectIsRecording);

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { paywallFor } from '@/features/plus/PlusOnly';
+import { useT } from '@/shared/lib/i18n/useT';
 import { selectIsPlus } from '@/shared/state/plus/entitlement';
 import { useLoad } from '@/shared/state/records/useLoad';
 import { useAppSelector } from '@/shared/state/store';
@@ -20,7 +20,7 @@ import { LiveTrip } from './LiveTrip';
 import { TripLog } from './TripLog';
 
 export function DistanceScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   const loading = useLoad(tripRecording);
   const isPlus = useAppSelector(selectIsPlus);
   const recording = useAppSelector(selectIsRecording);

@@ -1,8 +1,8 @@
 import Square from 'lucide-react-native/icons/square';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { statusOf } from '@/shared/domain/trips/recording';
+import { useT } from '@/shared/lib/i18n/useT';
 import { useTask } from '@/shared/lib/useTask';
 import { useAppDispatch, useAppSelector } from '@/shared/state/store';
 import { selectRecording } from '@/shared/state/trips/recordingState';
@@ -17,7 +17,7 @@ const TICK_MS = 5000;
 
 /** The trip that is recording, and its Stop button. Only this renders again on each fix. */
 export function LiveTrip({ cooldown }: { cooldown?: Cooldown }) {
-  const { t } = useTranslation();
+  const t = useT();
   const words = useToolWords();
   const dispatch = useAppDispatch();
   const recording = useAppSelector(selectRecording);

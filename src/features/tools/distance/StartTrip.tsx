@@ -1,9 +1,9 @@
 import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { firstOfMonth, toCalendarDay } from '@/shared/domain/calendar';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { useTask } from '@/shared/lib/useTask';
 import { useAppDispatch, useAppSelector } from '@/shared/state/store';
 import { startTrip } from '@/shared/state/trips/tripRecording';
@@ -18,7 +18,7 @@ import type { Cooldown } from './useCooldown';
 
 /** This month's total and the Start button, which warns about the battery the first time. */
 export function StartTrip({ cooldown }: { cooldown: Cooldown }) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const words = useToolWords();
   const toast = useToast();

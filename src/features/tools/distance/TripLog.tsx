@@ -1,10 +1,10 @@
 import Route from 'lucide-react-native/icons/route';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Trip } from '@/shared/domain/trips/trip';
 import { tripRow } from '@/shared/domain/trips/tripRow';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { shareCsv } from '@/shared/lib/sharing/csv';
 import { loadedTogether } from '@/shared/state/records/collection';
 import { useLoad } from '@/shared/state/records/useLoad';
@@ -28,7 +28,7 @@ import { useCooldown } from './useCooldown';
 const tripData = loadedTogether(tripRecording, trips, batteryWarning);
 
 export function TripLog() {
-  const { t } = useTranslation();
+  const t = useT();
   const { context } = useFormats();
   const loading = useLoad(tripData);
   const months = useAppSelector(selectTripMonths);

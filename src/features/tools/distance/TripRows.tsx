@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { fromCalendarDay } from '@/shared/domain/calendar';
 import type { TripMonth } from '@/shared/domain/trips/monthlyTotals';
 import { type Trip, tripDistanceM, tripMinutes } from '@/shared/domain/trips/trip';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Text } from '@/shared/ui/components/Text';
 import { Row } from '@/shared/ui/layout/Row';
 import { space } from '@/shared/ui/theme';
@@ -14,7 +14,7 @@ import { EntryCard } from '../EntryCard';
 import { useToolWords } from '../useToolWords';
 
 export function MonthHeading({ month, trips, distanceM }: TripMonth) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const words = useToolWords();
   return (
@@ -35,7 +35,7 @@ interface Props {
 }
 
 export const TripCard = memo(function TripCard({ trip, onOpen }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const words = useToolWords();
   const started = formats.date(trip.startedAt, 'dateTime');

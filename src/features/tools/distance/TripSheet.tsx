@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { withValues } from '@/shared/domain/entry/entries';
 import { nameProblem, tidyName } from '@/shared/domain/scenario/edits';
@@ -8,6 +7,7 @@ import { METRES_PER_KM, type Trip, TRIP_NUMBERS, tripDistanceM } from '@/shared/
 import { FormContext, useReading } from '@/shared/lib/form/form';
 import { useLocalForm } from '@/shared/lib/form/useLocalForm';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { useAppDispatch } from '@/shared/state/store';
 import { deleteTrip, trips } from '@/shared/state/trips/trips';
 import { Button } from '@/shared/ui/components/Button';
@@ -26,7 +26,7 @@ function correctionM(trip: Trip, km: number | undefined): number | undefined {
 }
 
 export function TripSheet({ trip, onClose }: { trip: Trip; onClose: () => void }) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const words = useToolWords();
   const dispatch = useAppDispatch();

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type FillUp, fillUpCost } from '@/shared/domain/fuel/fillUp';
 import type { Interval, LogEntry } from '@/shared/domain/fuel/intervals';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 
 import { EntryCard } from '../EntryCard';
 import { useToolWords } from '../useToolWords';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export const FillUpCard = memo(function FillUpCard({ entry, onOpen }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const { money, context } = useFormats();
   const words = useToolWords();
   const { fillUp, interval, reason } = entry;

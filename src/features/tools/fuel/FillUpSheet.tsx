@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { toCalendarDay } from '@/shared/domain/calendar';
 import { withText } from '@/shared/domain/entry/entries';
@@ -10,6 +9,7 @@ import { keysOf } from '@/shared/domain/objects';
 import { FormContext, useReading } from '@/shared/lib/form/form';
 import { useLocalForm } from '@/shared/lib/form/useLocalForm';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { useDraftForm } from '@/shared/state/drafts';
 import { addFillUp, fillUps, selectFuelLog } from '@/shared/state/fuel/fillUps';
 import { useAppStore } from '@/shared/state/store';
@@ -25,7 +25,7 @@ import { VolumeUnitChoice } from './FuelUnits';
 
 /** Edits `saved`, or else adds a fill-up, which is kept as a draft until it is saved. */
 export function FillUpSheet({ saved, onClose }: { saved?: FillUp; onClose: () => void }) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const words = useToolWords();
   const { dispatch, getState } = useAppStore();

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { withValues } from '@/shared/domain/entry/entries';
 import {
   evaluateFuelCost,
@@ -9,6 +7,7 @@ import {
 import { keysOf } from '@/shared/domain/objects';
 import { FormContext, useForm, useFormValue, useReading } from '@/shared/lib/form/form';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { useDraftForm } from '@/shared/state/drafts';
 import { fillUps, selectFuelLog } from '@/shared/state/fuel/fillUps';
 import { useLoad } from '@/shared/state/records/useLoad';
@@ -27,7 +26,7 @@ import { useToolWords } from '../useToolWords';
 import { EfficiencyUnitChoice, VolumeUnitChoice } from './FuelUnits';
 
 export function FuelCostScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   const { money, context } = useFormats();
   const words = useToolWords();
   const form = useDraftForm('fuelCost', FUEL_COST_NUMBERS);
@@ -88,7 +87,7 @@ export function FuelCostScreen() {
 
 /** Offers the efficiency that the fill-ups have measured. */
 function AverageOffer() {
-  const { t } = useTranslation();
+  const t = useT();
   const words = useToolWords();
   const form = useForm();
   useLoad(fillUps);

@@ -1,9 +1,9 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { FillUp } from '@/shared/domain/fuel/fillUp';
+import { useT } from '@/shared/lib/i18n/useT';
 import { fillUps, selectFuelLog } from '@/shared/state/fuel/fillUps';
 import { useLoad } from '@/shared/state/records/useLoad';
 import { useAppSelector } from '@/shared/state/store';
@@ -20,7 +20,7 @@ import { FillUpSheet } from './FillUpSheet';
 import { AveragePanel, FuelSummary } from './FuelSummary';
 
 export function FuelEfficiencyScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   const loading = useLoad(fillUps);
   const log = useAppSelector(selectFuelLog);
   const [opened, setOpened] = useState<FillUp | 'new'>();

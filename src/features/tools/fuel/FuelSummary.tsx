@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { fillUpRow } from '@/shared/domain/fuel/fillUpRow';
 import type { FuelLog } from '@/shared/domain/fuel/fuelLog';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { shareCsv } from '@/shared/lib/sharing/csv';
 import { Card } from '@/shared/ui/components/Card';
 import { ExportButton } from '@/shared/ui/components/ExportButton';
@@ -16,7 +16,7 @@ import { FuelTrend } from './FuelTrend';
 import { EfficiencyUnitChoice, VolumeUnitChoice } from './FuelUnits';
 
 export function AveragePanel({ log: { average } }: { log: FuelLog }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { context } = useFormats();
   const words = useToolWords();
   const label = t('fillUps.average');
@@ -42,7 +42,7 @@ export function AveragePanel({ log: { average } }: { log: FuelLog }) {
 }
 
 export const FuelSummary = memo(function FuelSummary({ log }: { log: FuelLog }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { context } = useFormats();
   const words = useToolWords();
   const costs = log.average.status === 'ready' ? log.average.costs : [];

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { fromCalendarDay } from '@/shared/domain/calendar';
 import type { FuelLog } from '@/shared/domain/fuel/fuelLog';
 import { fromKmPerLitre } from '@/shared/domain/units';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { Lines } from '@/shared/ui/charts';
 import { Card } from '@/shared/ui/components/Card';
 
@@ -13,7 +12,7 @@ import { useToolWords } from '../useToolWords';
 const MOST_TANKS = 24;
 
 export function FuelTrend({ log: { intervals, average } }: { log: FuelLog }) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const words = useToolWords();
   if (average.status !== 'ready' || intervals.length < 2) return null;

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { EFFICIENCY_UNITS, VOLUME_UNITS } from '@/shared/domain/units';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 import { settings } from '@/shared/state/settings';
 import { useAppDispatch } from '@/shared/state/store';
 import { ChoiceField } from '@/shared/ui/form/ChoiceField';
 
 export function EfficiencyUnitChoice() {
-  const { t } = useTranslation();
+  const t = useT();
   const dispatch = useAppDispatch();
   const { context } = useFormats();
   return (
@@ -24,7 +23,7 @@ export function EfficiencyUnitChoice() {
 }
 
 export function VolumeUnitChoice() {
-  const { t } = useTranslation();
+  const t = useT();
   const dispatch = useAppDispatch();
   const { context } = useFormats();
   return (

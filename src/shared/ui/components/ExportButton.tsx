@@ -1,6 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
-import { useTranslation } from 'react-i18next';
 
+import { useT } from '@/shared/lib/i18n/useT';
 import { useTask } from '@/shared/lib/useTask';
 
 import { Button, type ButtonProps } from './Button';
@@ -10,7 +10,7 @@ type Props = Partial<Omit<ButtonProps, 'onPress'>> & { onExport: () => Promise<u
 
 /** Sends something out of the app, a CSV file unless labelled otherwise, and says so if that fails. */
 export function ExportButton({ onExport, ...button }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const toast = useToast();
   const [run, busy] = useTask(() =>
     onExport().catch(() => toast({ message: t('common.shareFailed') })),

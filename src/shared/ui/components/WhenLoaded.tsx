@@ -1,7 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { useT } from '@/shared/lib/i18n/useT';
 
 import { space, useTheme } from '../theme';
 import { BlankSlate } from './BlankSlate';
@@ -14,7 +15,7 @@ interface Props {
 }
 
 export function Spinner() {
-  const { t } = useTranslation();
+  const t = useT();
   const { colors } = useTheme();
   return (
     <ActivityIndicator
@@ -26,7 +27,7 @@ export function Spinner() {
 }
 
 export function WhenLoaded({ status, onRetry, children }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   if (status === 'ready') return children;
   if (status === 'loading') return <Spinner />;
   return (

@@ -1,11 +1,11 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { type EntryProblem, withText } from '@/shared/domain/entry/entries';
 import { affixesOf, displayText, problemMessage } from '@/shared/lib/form/fieldText';
 import { useForm, useFormValue } from '@/shared/lib/form/form';
 import { useFormats } from '@/shared/lib/format/useFormats';
+import { useT } from '@/shared/lib/i18n/useT';
 
 import { TextField, type TextFieldProps } from './TextField';
 import { holdSelection, nextKeyProps } from '../keyboard/keyboard';
@@ -17,7 +17,7 @@ export type NumberFieldProps = Pick<
 
 /** A number in the enclosing form. Its text is never rewritten while it is being typed. */
 export function NumberField({ name, error, ...rest }: NumberFieldProps) {
-  const { t } = useTranslation();
+  const t = useT();
   const formats = useFormats();
   const form = useForm();
   const text = useFormValue(form, ({ entries }) => entries.texts[name] ?? '');

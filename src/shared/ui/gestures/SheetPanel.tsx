@@ -5,10 +5,11 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useT } from '@/shared/lib/i18n/useT';
 
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
@@ -36,7 +37,7 @@ const inputs = {
 const CLIPPED: object = { overflow: 'clip' };
 
 export function SheetPanel({ title, holdOpen, onClose, children }: SheetProps) {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const margin = Math.max(0, (useWindowDimensions().width - size.column) / 2);

@@ -1,9 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { useT } from '@/shared/lib/i18n/useT';
 
 import { Button } from '../components/Button';
 import { radius, size, space, useTheme } from '../theme';
@@ -19,7 +20,7 @@ interface Props {
 
 /** Swiping a row to the left uncovers its Delete button. */
 export function SwipePanel({ itemId, enabled, onDelete, children }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const { textScale } = useTheme();
   const row = useRef<SwipeableMethods>(null);
   const [swipedId, setSwipedId] = useState<string>();

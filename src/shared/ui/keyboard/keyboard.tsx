@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, type ScrollViewProps, type TextInput, type TextInputProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -8,11 +7,13 @@ import {
   KeyboardToolbar,
 } from 'react-native-keyboard-controller';
 
+import { useT } from '@/shared/lib/i18n/useT';
+
 import { size } from '../theme';
 
 /** Number pads have no return key on iOS, so a toolbar offers Next and Done. */
 export function KeyboardHost({ children }: { children: ReactNode }) {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <KeyboardProvider>
       {children}

@@ -2,9 +2,10 @@ import { type Href, router, useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useT } from '@/shared/lib/i18n/useT';
 
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
@@ -27,7 +28,7 @@ interface Props {
 
 /** The frame of every screen: safe areas, the title bar, and a column of readable width. */
 export function Screen({ title, parent, modal, wide, actions, children }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const { top, left, right, bottom } = useSafeAreaInsets();
   // A browser would let the Tab key wander into the screens behind this one.

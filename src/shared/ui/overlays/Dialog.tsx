@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 
+import { useT } from '@/shared/lib/i18n/useT';
 import { useTask } from '@/shared/lib/useTask';
 
 import { Button } from '../components/Button';
@@ -30,7 +30,7 @@ export function Dialog({
   onCancel,
   children,
 }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const [confirm, busy] = useTask(onConfirm);
   return (
