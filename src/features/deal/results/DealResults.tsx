@@ -1,13 +1,13 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 
-import type { PricedDeal } from '@/shared/domain/deal/evaluate';
 import { keysOf } from '@/shared/domain/objects';
 import { useT } from '@/shared/lib/i18n/useT';
+import { useAfterPaint } from '@/shared/lib/useAfterPaint';
 import { Notice } from '@/shared/ui/components/Notice';
 import { Segmented } from '@/shared/ui/components/Segmented';
 import { lazyComponent } from '@/shared/ui/layout/lazyComponent';
 
-import { useDealReading, useEditor } from '../dealEditor';
+import { useEditor } from '../dealEditor';
 import { Summary } from './Summary';
 
 const VIEWS = {
@@ -21,16 +21,18 @@ type ViewName = keyof typeof VIEWS;
 export function DealResults() {
   const t = useT();
   const [view, setView] = useState<ViewName>('summary');
+  const { form, read } = useEditor();
   // The payment is drawn first, and the detail below it follows a moment later.
-  const evaluation = useDeferredValue(useDealReading(useEditor()).evaluation);
-  if (evaluation.status === 'impossible' && evaluation.problem === 'nothingToFinance') {
+  const evaluation = useAfterPaint(form.subscribe, read)?.evaluation;
+  if (evaluation?.status === 'impossible' && evaluation.problem === 'nothingToFinance') {
     return <Notice message={t('deal.problems.nothingToFinance.message')} />;
   }
-  if (evaluation.status !== 'ready') return null;
+  if (evaluation?.status !== 'ready') return null;
+  const View = VIEWS[view];
   return (
     <>
       <ViewTabs view={view} onChange={setView} />
-      <ChosenView view={view} priced={evaluation} />
+      <View deal={evaluation.deal} result={evaluation.result} />
     </>
   );
 }
@@ -54,15 +56,4 @@ const ViewTabs = memo(function ViewTabs({
       onChange={onChange}
     />
   );
-});
-
-const ChosenView = memo(function ChosenView({
-  view,
-  priced,
-}: {
-  view: ViewName;
-  priced: PricedDeal;
-}) {
-  const View = VIEWS[view];
-  return <View deal={priced.deal} result={priced.result} />;
 });

@@ -4,7 +4,7 @@ import BottomSheet, {
   BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { Platform, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +13,7 @@ import { useT } from '@/shared/lib/i18n/useT';
 
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
-import { type InputComponent, InputContext } from '../form/TextField';
+import { InputContext, type InputProps } from '../form/InputBox';
 import { Column, Row } from '../layout/Row';
 import { makeStyles, radius, size, space } from '../theme';
 
@@ -29,7 +29,7 @@ const IN_BROWSER = Platform.OS === 'web';
 
 // The library's input throws on blur in a browser, where no keyboard needs avoiding.
 const inputs = {
-  Input: (IN_BROWSER ? TextInput : BottomSheetTextInput) as InputComponent,
+  Input: (IN_BROWSER ? TextInput : BottomSheetTextInput) as ComponentType<InputProps>,
 };
 
 // A browser would scroll the library's container to reach a field that takes focus while the sheet

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, type ScrollViewProps, type TextInput, type TextInputProps } from 'react-native';
+import { Platform, type ScrollViewProps, type TextInputProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardController,
@@ -43,5 +43,5 @@ export const nextKeyProps: TextInputProps =
         onSubmitEditing: () => KeyboardController.setFocusTo('next'),
       };
 
-/** Call it before a field's text is swapped, and its result afterwards. A phone keeps the caret itself. */
-export const holdSelection = (_input: TextInput | null): (() => void) | undefined => undefined;
+/** Runs `swap`, which changes the text of a field that has just taken focus. A phone keeps the caret itself. */
+export const swapOnFocus = (swap: () => void) => swap();

@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
-import { ScrollView, type ScrollViewProps, type TextInput } from 'react-native';
+import { flushSync } from 'react-dom';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 
 // A browser keeps the focused field in view, and offers Next and Done, by itself.
 export const KeyboardHost = Fragment;
@@ -23,9 +24,14 @@ export const nextKeyProps = {
   onSubmitEditing: focusNextField,
 };
 
-/** Tab selects a field's text so that typing replaces it. Swapping the text would undo that. */
-export function holdSelection(input: TextInput | null) {
-  const field = input as HTMLInputElement | null;
-  const allSelected = field?.selectionStart === 0 && field.selectionEnd === field.value.length;
-  return allSelected && field.value ? () => field.select() : undefined;
+/** Tab selects a field's text so that typing replaces it. Swapping the text must not undo that. */
+export function swapOnFocus(swap: () => void) {
+  const field = document.activeElement as HTMLInputElement;
+  // Whatever focused the field may be about to select its text, and no key may come before the swap.
+  queueMicrotask(() => {
+    if (field !== document.activeElement) return;
+    const allSelected = field.selectionStart === 0 && field.selectionEnd === field.value.length;
+    flushSync(swap);
+    if (allSelected) field.select();
+  });
 }

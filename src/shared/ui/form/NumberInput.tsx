@@ -1,0 +1,69 @@
+import { useContext, useRef, useState } from 'react';
+
+import { withText } from '@/shared/domain/entry/entries';
+import type { NumberKind } from '@/shared/domain/entry/rules';
+import { displayText } from '@/shared/lib/form/fieldText';
+import { useForm, useFormValue } from '@/shared/lib/form/form';
+import { useFormats } from '@/shared/lib/format/useFormats';
+
+import { InputContext, type InputProps } from './InputBox';
+import { nextKeyProps, swapOnFocus } from '../keyboard/keyboard';
+
+export type TypingState = 'typing' | 'paused' | 'idle';
+
+const PAUSE_MS = 700;
+
+interface Props extends InputProps {
+  name: string;
+  kind: NumberKind;
+  onTyping: (state: TypingState) => void;
+}
+
+/** Its text is tidied when focus comes or goes, and never while it is being typed. */
+export function NumberInput({ name, kind, onTyping, onFocus, onBlur, ...rest }: Props) {
+  const { Input } = useContext(InputContext);
+  const formats = useFormats();
+  const form = useForm();
+  const text = useFormValue(form, ({ entries }) => entries.texts[name] ?? '');
+  const [focused, setFocused] = useState(false);
+  const [typed, setTyped] = useState<string>();
+  const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const {
+    values,
+    entries: { context },
+  } = form.read();
+  const value = values[name];
+
+  return (
+    <Input
+      {...rest}
+      {...nextKeyProps}
+      value={
+        typed === text || value === undefined
+          ? text
+          : displayText({ text, value, kind, context, grouped: !focused }, formats)
+      }
+      inputMode={kind === 'months' || kind === 'years' ? 'numeric' : 'decimal'}
+      autoCorrect={false}
+      onChangeText={(next) => {
+        setTyped(next);
+        form.update((entries) => withText(entries, name, next));
+        onTyping('typing');
+        clearTimeout(pause.current);
+        pause.current = setTimeout(onTyping, PAUSE_MS, 'paused');
+      }}
+      onFocus={(event) => {
+        onFocus?.(event);
+        swapOnFocus(() => setFocused(true));
+        form.fieldFocused.emit();
+      }}
+      onBlur={(event) => {
+        onBlur?.(event);
+        setFocused(false);
+        setTyped(undefined);
+        clearTimeout(pause.current);
+        onTyping('idle');
+      }}
+    />
+  );
+}
