@@ -13,19 +13,21 @@ import { KeyboardHost } from '@/shared/ui/keyboard/keyboard';
 import { ToastProvider } from '@/shared/ui/overlays/Toast';
 import { ThemeProvider } from '@/shared/ui/theme';
 
-import { Launch } from './Launch';
+import { ErrorScreen } from './ErrorScreen';
+import { useLaunch } from './useLaunch';
 
 export function Providers({ services, children }: { services: Services; children: ReactNode }) {
   const [store] = useState(() => createAppStore(services));
+  const { settled, loaded, retry } = useLaunch(store);
+  if (!settled) return null;
+
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
         <StringsProvider>
           <FollowSettings>
             <ToastProvider>
-              <KeyboardHost>
-                <Launch>{children}</Launch>
-              </KeyboardHost>
+              <KeyboardHost>{loaded ? children : <ErrorScreen onRetry={retry} />}</KeyboardHost>
             </ToastProvider>
           </FollowSettings>
         </StringsProvider>

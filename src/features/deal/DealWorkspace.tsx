@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { FormContext } from '@/shared/lib/form/form';
 import { Panes } from '@/shared/ui/layout/Panes';
@@ -29,18 +29,23 @@ export function DealWorkspace({ editor, aboveForm, children }: Props) {
             <>
               {aboveForm}
               {editor.type === 'loan' ? <LoanFields /> : <LeaseFields />}
-              <TradeAndTaxFields />
-              <MoreOptions />
+              <Later>
+                <TradeAndTaxFields />
+                <MoreOptions />
+              </Later>
             </>
           }
           results={
-            <>
+            <Later>
               <DealResults />
               {children}
-            </>
+            </Later>
           }
         />
       </FormContext>
     </EditorContext>
   );
 }
+
+/** Lets the first fields be drawn before what lies below them. */
+const Later = ({ children }: { children: ReactNode }) => useDeferredValue(true, false) && children;

@@ -62,6 +62,7 @@ export function PhotoStrip({ scenario }: { scenario: Scenario }) {
           {scenario.photoIds.map((id, index) => (
             <Tappable
               key={id}
+              testID="action-viewPhoto"
               aria-label={t('photos.position', { number: index + 1, total })}
               onPress={() => setViewing(index)}
             >

@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Scenario } from '@/shared/domain/scenario/scenario';
@@ -15,7 +15,7 @@ import { IconButton } from '@/shared/ui/components/IconButton';
 import { Text } from '@/shared/ui/components/Text';
 import { Row } from '@/shared/ui/layout/Row';
 import { Dialog } from '@/shared/ui/overlays/Dialog';
-import { OVERLAY } from '@/shared/ui/overlays/overlayProps';
+import { Overlay } from '@/shared/ui/overlays/Overlay';
 import { makeStyles, space } from '@/shared/ui/theme';
 
 import { usePhotoUri } from './PhotoImage';
@@ -40,7 +40,7 @@ export function PhotoViewer({ scenario, index, onShow }: Props) {
   const close = () => onShow(undefined);
 
   return (
-    <Modal {...OVERLAY} aria-label={position} onRequestClose={close}>
+    <Overlay label={position} onDismiss={close}>
       <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <Row style={styles.bar}>
           <IconButton icon={X} color="onNavy" label={t('common.close')} onPress={close} />
@@ -98,7 +98,7 @@ export function PhotoViewer({ scenario, index, onShow }: Props) {
           }}
         />
       )}
-    </Modal>
+    </Overlay>
   );
 }
 

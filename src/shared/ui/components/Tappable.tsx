@@ -16,11 +16,11 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
 
 /** The base of every control: large enough for a thumb, and it shows that it was pressed. */
 export function Tappable({ style, onPress, role = 'button', ...rest }: TappableProps) {
-  // In a browser, Pressable answers the space bar only for buttons.
-  const spaceBar = Platform.OS === 'web' &&
+  // In a browser, Pressable answers the space bar only for buttons, and leaves Enter on a link to its href.
+  const missingKey = Platform.OS === 'web' &&
     role !== 'button' && {
       onKeyDown(event: KeyboardEvent) {
-        if (event.key !== ' ' || rest.disabled) return;
+        if (event.key !== (role === 'link' ? 'Enter' : ' ') || rest.disabled) return;
         event.preventDefault();
         onPress();
       },
@@ -28,7 +28,7 @@ export function Tappable({ style, onPress, role = 'button', ...rest }: TappableP
   return (
     <Pressable
       {...rest}
-      {...spaceBar}
+      {...missingKey}
       role={role}
       onPress={() => onPress()}
       style={({ pressed }) => [

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useT } from '@/shared/lib/i18n/useT';
 import { useTask } from '@/shared/lib/useTask';
@@ -8,7 +8,7 @@ import { Button } from '../components/Button';
 import { Text } from '../components/Text';
 import { Pair } from '../layout/Row';
 import { makeStyles, radius, size, space } from '../theme';
-import { OVERLAY } from './overlayProps';
+import { Overlay } from './Overlay';
 
 interface Props {
   title: string;
@@ -34,7 +34,7 @@ export function Dialog({
   const styles = useStyles();
   const [confirm, busy] = useTask(onConfirm);
   return (
-    <Modal {...OVERLAY} aria-label={title} onRequestClose={() => !busy && onCancel()}>
+    <Overlay label={title} onDismiss={() => !busy && onCancel()}>
       <ScrollView
         style={styles.scrim}
         contentContainerStyle={styles.centre}
@@ -64,7 +64,7 @@ export function Dialog({
           </Pair>
         </View>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 

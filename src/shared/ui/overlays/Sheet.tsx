@@ -1,9 +1,9 @@
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { SheetProps } from '../gestures/SheetPanel';
 import { lazyComponent } from '../layout/lazyComponent';
 import { makeStyles } from '../theme';
-import { OVERLAY } from './overlayProps';
+import { Overlay } from './Overlay';
 
 const Panel = lazyComponent(async () => (await import('../gestures')).SheetPanel);
 
@@ -13,11 +13,11 @@ export const preloadSheet = Panel.preload;
 export function Sheet(props: SheetProps) {
   const styles = useStyles();
   return (
-    <Modal {...OVERLAY} aria-label={props.title} onRequestClose={props.onClose}>
+    <Overlay label={props.title} onDismiss={props.onClose}>
       <View style={styles.scrim}>
         <Panel {...props} />
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,17 +1,15 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { useAppStore } from '@/shared/state/store';
+import type { AppStore } from '@/shared/state/store';
 import { fontFiles } from '@/shared/ui/theme';
 
-import { ErrorScreen } from './ErrorScreen';
 import { loadForLaunch, runWhileOpen } from './lifecycle';
 
 /** Holds the splash screen until the few records that the first screen needs have been read. */
-export function Launch({ children }: { children: ReactNode }) {
-  const store = useAppStore();
+export function useLaunch(store: AppStore) {
   const [loaded, setLoaded] = useState<boolean>();
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   // A browser redraws text when its font arrives; a phone doesn't.
@@ -24,6 +22,5 @@ export function Launch({ children }: { children: ReactNode }) {
     if (settled) hideSplash();
   }, [settled]);
 
-  if (!settled) return null;
-  return loaded ? children : <ErrorScreen onRetry={load} />;
+  return { settled, loaded, retry: load };
 }
