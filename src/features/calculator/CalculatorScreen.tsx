@@ -14,7 +14,7 @@ import { useAppSelector } from '@/shared/state/store';
 import { Button } from '@/shared/ui/components/Button';
 import { Segmented } from '@/shared/ui/components/Segmented';
 import { Pair } from '@/shared/ui/layout/Row';
-import { Screen } from '@/shared/ui/layout/Screen';
+import { Screen, TITLE_BAR_TEXT_LIMIT } from '@/shared/ui/layout/Screen';
 
 import { ClearButton } from './ClearButton';
 import { useCalculatorVisit } from './useCalculatorVisit';
@@ -31,6 +31,7 @@ function CalculatorScreen({ type }: { type: DealType }) {
       actions={
         <Segmented
           name="type"
+          maxFontSizeMultiplier={TITLE_BAR_TEXT_LIMIT}
           label={t('deal.type')}
           values={DEAL_TYPES}
           labelOf={(choice) => t(`deal.types.${choice}`)}
@@ -42,7 +43,7 @@ function CalculatorScreen({ type }: { type: DealType }) {
       <DealWorkspace editor={editor}>
         <SaveButton />
         <DeskButtons />
-        <Pair>
+        <Pair buttons>
           <Button
             testID="action-leaseOrBuy"
             kind="secondary"

@@ -106,7 +106,7 @@ export function CompareTable({ deals, rows }: { deals: NamedDeal[]; rows: Compar
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, textScale }) => ({
   table: { padding: space.sm },
   columns: { flexDirection: 'row', gap: space.xxs },
   stack: { gap: space.xxs },
@@ -122,7 +122,7 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'space-between',
     columnGap: space.xs,
   },
-  owner: { flexGrow: 1, flexBasis: size.largeTile },
+  owner: { flexGrow: 1, flexBasis: size.largeTile * textScale },
   mark: { width: size.smallIcon },
   cheapest: { backgroundColor: colors.goodBackground },
 }));

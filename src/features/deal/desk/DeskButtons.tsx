@@ -20,7 +20,7 @@ export function DeskButtons() {
   const close = () => setAsked(undefined);
   return (
     <>
-      <Pair>
+      <Pair buttons>
         {keysOf(QUESTIONS).map((name) => (
           <Button
             key={name}

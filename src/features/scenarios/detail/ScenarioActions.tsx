@@ -49,11 +49,11 @@ export function ScenarioActions({ scenario }: { scenario: Scenario }) {
 
   return (
     <>
-      <Pair>
+      <Pair buttons>
         <ExportButton onExport={() => shareCsv(name, [dealRow(name, asShown())])} />
         <ShareButton name={name} />
       </Pair>
-      <Pair>
+      <Pair buttons>
         <Button
           testID="action-duplicate"
           kind="secondary"

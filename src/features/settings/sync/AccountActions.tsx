@@ -21,7 +21,7 @@ export function AccountActions({ email }: { email: string | undefined }) {
   return (
     <>
       <RowContent icon={UserRound} title={t('sync.account')} detail={email} />
-      <Pair>
+      <Pair buttons>
         <Button
           testID="action-signOut"
           kind="secondary"

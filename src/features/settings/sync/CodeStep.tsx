@@ -97,7 +97,7 @@ export function CodeStep({ service, email, onBack }: Props) {
           onPress={submit}
         />
       </Card>
-      <Pair>
+      <Pair buttons>
         <Button
           testID="action-resendCode"
           kind="plain"

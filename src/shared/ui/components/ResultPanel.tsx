@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 
 import { announce } from '@/shared/lib/device/announce';
 
-import { size, space } from '../theme';
+import { figureWidth, size, space, type TextVariant, useTheme } from '../theme';
 import { NavyPanel } from './NavyPanel';
 import { Text, type TextProps } from './Text';
 
@@ -22,16 +22,30 @@ interface Props extends Omit<Figure, 'value'> {
   announced?: boolean;
 }
 
-const LONG_FIGURE = 12;
+const TEXT_LIMIT = 1.3;
 const SETTLED_MS = 1000;
 
 /** A screen's main answer. */
 export function ResultPanel({ label, value, testID, message, aside, announced }: Props) {
+  const { text, textScale } = useTheme();
   useEffect(() => {
     if (!announced || value === undefined) return;
     const timer = setTimeout(() => announce(`${label}: ${value}`), SETTLED_MS);
     return () => clearTimeout(timer);
   }, [announced, label, value]);
+
+  // The figure shrinks before the one beside it moves down, which would shift the form below.
+  const widthAs = (variant: TextVariant, figure = '') =>
+    ((figureWidth(figure) * text[variant].fontSize) / text.label.fontSize) *
+    Math.min(textScale, TEXT_LIMIT);
+  const room =
+    Math.min(Dimensions.get('window').width, size.phone) -
+    4 * space.lg -
+    space.md -
+    Math.max(widthAs('subheading', aside?.value), widthAs('caps', aside?.label));
+  const largestThatFits = (figure: string) =>
+    (['display', 'title'] as const).find((variant) => widthAs(variant, figure) <= room) ??
+    'heading';
 
   return (
     <NavyPanel style={styles.panel}>
@@ -42,7 +56,7 @@ export function ResultPanel({ label, value, testID, message, aside, announced }:
         {value === undefined ? (
           <Line key="message">{message}</Line>
         ) : (
-          <Line testID={testID} variant={value.length > LONG_FIGURE ? 'title' : 'display'}>
+          <Line testID={testID} variant={largestThatFits(value)}>
             {value}
           </Line>
         )}
@@ -62,7 +76,9 @@ export function ResultPanel({ label, value, testID, message, aside, announced }:
 }
 
 // The panel is often pinned, so its text stops growing before it would crowd out the form.
-const Line = (props: TextProps) => <Text color="onNavy" maxFontSizeMultiplier={1.3} {...props} />;
+const Line = (props: TextProps) => (
+  <Text color="onNavy" maxFontSizeMultiplier={TEXT_LIMIT} {...props} />
+);
 
 const styles = StyleSheet.create({
   panel: {

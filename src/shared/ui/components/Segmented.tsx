@@ -16,10 +16,13 @@ export interface SegmentedProps<Value extends string> {
   chips?: boolean;
   /** The choices switch between views of a page. */
   tabs?: boolean;
+  /** For a title bar, which has to leave room for the screen below it. */
+  maxFontSizeMultiplier?: number;
 }
 
 export function Segmented<Value extends string>(props: SegmentedProps<Value>) {
-  const { name, label, values, labelOf, value, onChange, chips, tabs } = props;
+  const { name, label, values, labelOf, value, onChange, chips, tabs, maxFontSizeMultiplier } =
+    props;
   const styles = useStyles();
   return (
     <View
@@ -37,10 +40,11 @@ export function Segmented<Value extends string>(props: SegmentedProps<Value>) {
               ? { role: 'tab', 'aria-selected': chosen }
               : { role: 'radio', 'aria-checked': chosen })}
             onPress={() => !chosen && onChange(choice)}
-            style={[styles.choice, chosen && styles.chosen]}
+            style={[styles.choice, chips && styles.chip, chosen && styles.chosen]}
           >
             <Text
               variant="label"
+              maxFontSizeMultiplier={maxFontSizeMultiplier}
               color={chosen ? 'onPrimary' : chips ? 'primary' : 'muted'}
               align="center"
             >
@@ -65,5 +69,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.tint,
   },
+  chip: { paddingHorizontal: space.sm },
   chosen: { backgroundColor: colors.primary },
 }));

@@ -53,7 +53,7 @@ export function Table({
         )}
         {stacked && (
           <Text variant={column === 0 ? 'label' : 'small'} color={column === 0 ? 'text' : 'muted'}>
-            {column === 0 && opens && expanded === undefined ? '' : `${headers[column]} `}
+            {column === 0 && opens ? '' : `${headers[column]} `}
           </Text>
         )}
         <Text

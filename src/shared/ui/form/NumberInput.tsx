@@ -1,4 +1,5 @@
 import { useContext, useRef, useState } from 'react';
+import { Dimensions } from 'react-native';
 
 import { withText } from '@/shared/domain/entry/entries';
 import type { NumberKind } from '@/shared/domain/entry/rules';
@@ -6,12 +7,19 @@ import { displayText } from '@/shared/lib/form/fieldText';
 import { useForm, useFormValue } from '@/shared/lib/form/form';
 import { useFormats } from '@/shared/lib/format/useFormats';
 
+import { size, useTheme } from '../theme';
 import { InputContext, type InputProps } from './InputBox';
 import { nextKeyProps, swapOnFocus } from '../keyboard/keyboard';
 
 export type TypingState = 'typing' | 'paused' | 'idle';
 
 const PAUSE_MS = 700;
+
+/** Two fields share a line, so a very long figure is set smaller in place of being cut off. */
+function shareThatFits(text: string): number {
+  const characters = Dimensions.get('window').width < size.phone ? 8.5 : 11.5;
+  return Math.max(0.7, characters / text.length);
+}
 
 interface Props extends InputProps {
   name: string;
@@ -20,8 +28,9 @@ interface Props extends InputProps {
 }
 
 /** Its text is tidied when focus comes or goes, and never while it is being typed. */
-export function NumberInput({ name, kind, onTyping, onFocus, onBlur, ...rest }: Props) {
+export function NumberInput({ name, kind, onTyping, onFocus, onBlur, style, ...rest }: Props) {
   const { Input } = useContext(InputContext);
+  const { fontSize } = useTheme().text.input;
   const formats = useFormats();
   const form = useForm();
   const text = useFormValue(form, ({ entries }) => entries.texts[name] ?? '');
@@ -33,16 +42,18 @@ export function NumberInput({ name, kind, onTyping, onFocus, onBlur, ...rest }: 
     entries: { context },
   } = form.read();
   const value = values[name];
+  const shown =
+    typed === text || value === undefined
+      ? text
+      : displayText({ text, value, kind, context, grouped: !focused }, formats);
+  const fit = shareThatFits(shown);
 
   return (
     <Input
       {...rest}
       {...nextKeyProps}
-      value={
-        typed === text || value === undefined
-          ? text
-          : displayText({ text, value, kind, context, grouped: !focused }, formats)
-      }
+      value={shown}
+      style={[style, fit < 1 && { fontSize: fontSize * fit }]}
       inputMode={kind === 'months' || kind === 'years' ? 'numeric' : 'decimal'}
       autoCorrect={false}
       onChangeText={(next) => {

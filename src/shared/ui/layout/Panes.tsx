@@ -42,5 +42,5 @@ export function Panes({ answer, form, results }: Props) {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
-  second: { marginLeft: -space.md },
+  second: { marginLeft: -space.md, paddingTop: space.xs },
 });

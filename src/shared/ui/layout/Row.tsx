@@ -27,8 +27,9 @@ export const Column = ({ gap = 'md', style, ...rest }: Props) => (
 );
 
 /** Equal parts side by side, or one under another where the screen is narrow or the text large. */
-export function Pair({ children }: { children: ReactNode }) {
-  const { pair, part } = usePairStyles();
+export function Pair({ buttons, children }: { buttons?: boolean; children: ReactNode }) {
+  const { pair, field, button } = usePairStyles();
+  const part = buttons ? button : field;
   return (
     <View style={pair}>
       {Children.map(children, (child) => child && <View style={part}>{child}</View>)}
@@ -46,5 +47,7 @@ const styles = StyleSheet.create({
 
 const usePairStyles = makeStyles(({ textScale }) => ({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  part: { flexGrow: 1, flexShrink: 1, flexBasis: size.field * textScale },
+  // As wide as its label needs, so that a button moves down before its label breaks.
+  button: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: size.field * textScale },
 }));

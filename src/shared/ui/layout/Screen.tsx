@@ -14,6 +14,8 @@ import { makeStyles, size, space } from '../theme';
 export const goBack = (fallback: Href) =>
   router.canGoBack() ? router.back() : router.replace(fallback);
 
+export const TITLE_BAR_TEXT_LIMIT = 1.25;
+
 interface Props {
   title: string;
   /** Makes it a pushed screen. Back leads here when the screen was opened by a link. */
@@ -54,7 +56,7 @@ export function Screen({ title, parent, modal, wide, actions, children }: Props)
           <Text
             role="heading"
             aria-level={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={TITLE_BAR_TEXT_LIMIT}
             {...(parent
               ? { variant: 'heading', align: 'center', grow: true, numberOfLines: 1 }
               : { variant: 'title' })}

@@ -46,7 +46,7 @@ export function Dialog({
           </Text>
           <Text color="muted">{message}</Text>
           {children}
-          <Pair>
+          <Pair buttons>
             <Button
               testID="action-cancel"
               kind="secondary"

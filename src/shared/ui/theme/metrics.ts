@@ -21,6 +21,7 @@ export const size = {
   chart: 180,
   /** The narrowest that a field may get before its neighbour moves to the next line. */
   field: 120,
+  phone: 375,
   dialog: 420,
   column: 640,
   twoPanes: 740,

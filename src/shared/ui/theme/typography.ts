@@ -9,11 +9,7 @@ export const fontFiles = { Manrope_500Medium, Manrope_700Bold, Manrope_800ExtraB
 const fallback = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
 
 export function typography(scale: number) {
-  const face = (
-    family: keyof typeof fontFiles,
-    fontSize: number,
-    lineHeight: number,
-  ): TextStyle => ({
+  const face = (family: keyof typeof fontFiles, fontSize: number, lineHeight: number) => ({
     fontFamily: family + fallback,
     fontSize: fontSize * scale,
     lineHeight: lineHeight * scale,

@@ -7,7 +7,7 @@ export const tools = {
   tools: {
     list: {
       depreciation: { title: 'Depreciation', detail: 'What the car is worth, year by year' },
-      'fuel-cost': { title: 'Fuel Cost', detail: 'A budget by day, week, month and year' },
+      'fuel-cost': { title: 'Fuel Cost', detail: 'What fuel costs, from a day to a year' },
       'fuel-efficiency': {
         title: 'Fuel Efficiency',
         detail: 'What your car really uses, from fill-ups',
