@@ -8,8 +8,8 @@ import { Pair } from '@/shared/ui/layout/Row';
 import { Sheet } from '@/shared/ui/overlays/Sheet';
 
 const QUESTIONS = {
-  checkQuote: lazyComponent(async () => (await import('./QuoteCheck')).QuoteCheck),
-  afford: lazyComponent(async () => (await import('./Affordability')).Affordability),
+  checkQuote: lazyComponent(async () => (await import('../onDemand')).QuoteCheck),
+  afford: lazyComponent(async () => (await import('../onDemand')).Affordability),
 };
 
 /** The two ways of working backwards from a payment. */

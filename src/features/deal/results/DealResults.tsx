@@ -12,8 +12,8 @@ import { Summary } from './Summary';
 
 const VIEWS = {
   summary: Summary,
-  charts: lazyComponent(async () => (await import('../charts/DealCharts')).DealCharts),
-  schedule: lazyComponent(async () => (await import('../schedule/DealSchedule')).DealSchedule),
+  charts: lazyComponent(async () => (await import('../onDemand')).DealCharts),
+  schedule: lazyComponent(async () => (await import('../onDemand')).DealSchedule),
 };
 
 type ViewName = keyof typeof VIEWS;

@@ -8,7 +8,7 @@ import { lazyComponent } from '@/shared/ui/layout/lazyComponent';
 
 import { Line } from './Line';
 
-const OtherTerms = lazyComponent(async () => (await import('./OtherTerms')).OtherTerms);
+const OtherTerms = lazyComponent(async () => (await import('../onDemand')).OtherTerms);
 
 export function LoanSummary({ deal, result }: { deal: Deal; result: LoanResult }) {
   const t = useT();

@@ -14,7 +14,7 @@ const FIGURES = {
     roundMoney(dec(result.totalCost).div(deal.termMonths), deal.currency),
 } satisfies Record<string, (priced: PricedDeal) => number>;
 
-export type CompareRowName = keyof typeof FIGURES;
+type CompareRowName = keyof typeof FIGURES;
 
 export interface Comparison {
   /** Each row has a cell for each deal, in the order given. */

@@ -1,7 +1,7 @@
 import { dec, type Decimal, percentOf, roundMoney } from '../money';
 import { type DepreciationInput, type DepreciationNumber, REQUIRED_NUMBERS } from './fields';
 
-export interface DepreciationYear {
+interface DepreciationYear {
   year: number;
   openingValue: number;
   depreciation: number;

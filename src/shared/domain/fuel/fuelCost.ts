@@ -16,7 +16,7 @@ export type FuelCostInput = Partial<Record<FuelCostNumber, number>>;
 
 const DAYS = { daily: dec(1), weekly: dec(7), monthly: dec(365).div(12), yearly: dec(365) };
 
-export type FuelCostResult = Record<keyof typeof DAYS, number>;
+type FuelCostResult = Record<keyof typeof DAYS, number>;
 
 export type FuelCostEvaluation =
   { status: 'ready'; result: FuelCostResult } | { status: 'incomplete'; missing: FuelCostNumber[] };

@@ -1,9 +1,9 @@
 import { compareFillUps, type FillUp } from './fillUp';
 import { type CostPerKm, type Interval, type LogEntry, toLogEntries } from './intervals';
 
-export type NoAverage = 'noFillUps' | 'onlyPartial' | 'oneFull' | 'allLeftOut';
+type NoAverage = 'noFillUps' | 'onlyPartial' | 'oneFull' | 'allLeftOut';
 
-export type FuelAverage =
+type FuelAverage =
   | {
       status: 'ready';
       kmPerLitre: number;

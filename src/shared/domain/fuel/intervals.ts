@@ -18,7 +18,7 @@ export interface Interval {
 }
 
 /** Why a fill-up has no figure of its own. */
-export type NoInterval = 'partial' | 'firstFull' | 'missed' | 'noDistance';
+type NoInterval = 'partial' | 'firstFull' | 'missed' | 'noDistance';
 
 export type LogEntry =
   | { fillUp: FillUp; interval: Interval; reason?: undefined }

@@ -5,7 +5,7 @@ import { DAY_MS } from '../time';
 export const PLAN_IDS = ['year', 'month', 'week'] as const;
 export type PlanId = (typeof PLAN_IDS)[number];
 
-export const entitlementSchema = z.object({
+const entitlementSchema = z.object({
   active: z.boolean(),
   plan: z.enum(PLAN_IDS).nullable(),
   expiresAt: z.string().optional(),

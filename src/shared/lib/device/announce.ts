@@ -4,4 +4,4 @@ import { AccessibilityInfo } from 'react-native';
 export const announce = (message: string) => AccessibilityInfo.announceForAccessibility(message);
 
 /** For text that appears with the alert role, which a phone doesn't read out by itself. */
-export const announceAlert = announce;
+export const announceAlert = (message: string) => announce(message);

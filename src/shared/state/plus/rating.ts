@@ -13,7 +13,7 @@ const usageSchema = z.object({
   lastCounted: z.record(z.string()),
 });
 
-export const usage = defineSingleRecord<z.infer<typeof usageSchema>>(
+const usage = defineSingleRecord<z.infer<typeof usageSchema>>(
   { name: 'usage', schema: usageSchema },
   () => ({
     calcRuns: 0,

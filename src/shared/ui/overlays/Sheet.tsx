@@ -7,8 +7,6 @@ import { Overlay } from './Overlay';
 
 const Panel = lazyComponent(async () => (await import('../gestures')).SheetPanel);
 
-export const preloadSheet = Panel.preload;
-
 /** The app's one bottom sheet. It is open for as long as it is rendered. */
 export function Sheet(props: SheetProps) {
   const styles = useStyles();

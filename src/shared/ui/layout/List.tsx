@@ -8,7 +8,8 @@ const KEEP_NO_POSITION = { disabled: true };
 
 const Gap = () => <View style={styles.gap} />;
 
-export const RecyclingList = <Item,>(props: FlashListProps<Item>) => (
+/** A screen's scrolling body, for any number of items. */
+export const List = <Item,>(props: FlashListProps<Item>) => (
   <FlashList
     keyboardShouldPersistTaps="handled"
     keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
