@@ -104,7 +104,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    'expo-localization',
+    ['expo-localization', { supportsRTL: false }],
     './plugins/withoutBackgroundFetch',
     '@bacons/apple-targets',
   ],

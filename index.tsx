@@ -1,3 +1,6 @@
+// Here and not in a component: the system may start the app for this task and render nothing.
+import '@/shared/lib/trips/locationTask';
+
 import { registerRootComponent } from 'expo';
 
 import { Root } from '@/root/Root';

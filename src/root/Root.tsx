@@ -4,7 +4,6 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useState } from 'react';
 
 import type { Services } from '@/shared/lib/services/services';
-import '@/shared/lib/trips/locationTask';
 import { lastUsed } from '@/shared/state/settings';
 import { useAppStore } from '@/shared/state/store';
 

@@ -49,9 +49,13 @@ const dateFormat = cached(
 export type Formats = ReturnType<typeof createFormats>;
 
 export function createFormats(locale: string, units: Omit<EntryContext, 'decimalMark'>) {
+  // Hermes on iOS ignores the request for Latin digits.
+  const numberLocale = numberFormat(locale, 1, 1, '').format(0).includes('0') ? locale : 'en-US';
   // Values are rounded here first, because iOS would round a half to the even digit.
   const number = (value: number, minDecimals = 0, maxDecimals = minDecimals, currency = '') =>
-    numberFormat(locale, minDecimals, maxDecimals, currency).format(roundTo(value, maxDecimals));
+    numberFormat(numberLocale, minDecimals, maxDecimals, currency).format(
+      roundTo(value, maxDecimals),
+    );
   const context: EntryContext = { ...units, decimalMark: number(0.5, 1).includes(',') ? ',' : '.' };
 
   return {

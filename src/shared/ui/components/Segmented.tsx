@@ -16,13 +16,25 @@ export interface SegmentedProps<Value extends string> {
   chips?: boolean;
   /** The choices switch between views of a page. */
   tabs?: boolean;
+  /** Only as wide as its labels. On a phone, growing choices would take a whole row. */
+  snug?: boolean;
   /** For a title bar, which has to leave room for the screen below it. */
   maxFontSizeMultiplier?: number;
 }
 
 export function Segmented<Value extends string>(props: SegmentedProps<Value>) {
-  const { name, label, values, labelOf, value, onChange, chips, tabs, maxFontSizeMultiplier } =
-    props;
+  const {
+    name,
+    label,
+    values,
+    labelOf,
+    value,
+    onChange,
+    chips,
+    tabs,
+    snug,
+    maxFontSizeMultiplier,
+  } = props;
   const styles = useStyles();
   return (
     <View
@@ -40,7 +52,12 @@ export function Segmented<Value extends string>(props: SegmentedProps<Value>) {
               ? { role: 'tab', 'aria-selected': chosen }
               : { role: 'radio', 'aria-checked': chosen })}
             onPress={() => !chosen && onChange(choice)}
-            style={[styles.choice, chips && styles.chip, chosen && styles.chosen]}
+            style={[
+              styles.choice,
+              chips && styles.chip,
+              snug && styles.snug,
+              chosen && styles.chosen,
+            ]}
           >
             <Text
               variant="label"
@@ -70,5 +87,6 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.tint,
   },
   chip: { paddingHorizontal: space.sm },
+  snug: { flexGrow: 0 },
   chosen: { backgroundColor: colors.primary },
 }));

@@ -2,7 +2,7 @@ import {
   type ComponentType,
   createContext,
   type ReactNode,
-  type Ref,
+  type RefObject,
   useRef,
   useState,
 } from 'react';
@@ -12,7 +12,10 @@ import { Text } from '../components/Text';
 import { useTheme } from '../theme';
 import { FieldFrame, type FieldFrameProps, useFieldStyles } from './FieldFrame';
 
-export type InputProps = TextInputProps & { ref?: Ref<TextInput>; 'aria-invalid'?: boolean };
+export type InputProps = TextInputProps & {
+  ref?: RefObject<TextInput | null>;
+  'aria-invalid'?: boolean;
+};
 
 /** A sheet needs its own kind of input, to rise with the keyboard. */
 export const InputContext = createContext<{ Input: ComponentType<InputProps> }>({

@@ -13,7 +13,7 @@ import { nextKeyProps, swapOnFocus } from '../keyboard/keyboard';
 
 export type TypingState = 'typing' | 'paused' | 'idle';
 
-const PAUSE_MS = 700;
+export const TYPING_PAUSE_MS = 700;
 
 /** Two fields share a line, so a very long figure is set smaller in place of being cut off. */
 function shareThatFits(text: string): number {
@@ -61,7 +61,7 @@ export function NumberInput({ name, kind, onTyping, onFocus, onBlur, style, ...r
         form.update((entries) => withText(entries, name, next));
         onTyping('typing');
         clearTimeout(pause.current);
-        pause.current = setTimeout(onTyping, PAUSE_MS, 'paused');
+        pause.current = setTimeout(onTyping, TYPING_PAUSE_MS, 'paused');
       }}
       onFocus={(event) => {
         onFocus?.(event);

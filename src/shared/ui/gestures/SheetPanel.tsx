@@ -1,19 +1,19 @@
 import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
-  BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { ComponentType, ReactNode } from 'react';
-import { Platform, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useT } from '@/shared/lib/i18n/useT';
 
+import { SheetInput } from './SheetInput';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
-import { InputContext, type InputProps } from '../form/InputBox';
+import { InputContext } from '../form/InputBox';
 import { Column, Row } from '../layout/Row';
 import { makeStyles, radius, size, space } from '../theme';
 
@@ -27,10 +27,7 @@ export interface SheetProps {
 
 const IN_BROWSER = Platform.OS === 'web';
 
-// The library's input throws on blur in a browser, where no keyboard needs avoiding.
-const inputs = {
-  Input: (IN_BROWSER ? TextInput : BottomSheetTextInput) as ComponentType<InputProps>,
-};
+const inputs = { Input: SheetInput };
 
 // A browser would scroll the library's container to reach a field that takes focus while the sheet
 // slides in. A detached sheet's container doesn't scroll, and neither does one that only clips.

@@ -5,24 +5,30 @@ import {
   KeyboardController,
   KeyboardProvider,
   KeyboardToolbar,
+  useKeyboardState,
 } from 'react-native-keyboard-controller';
 
 import { useT } from '@/shared/lib/i18n/useT';
 
 import { size } from '../theme';
 
+export const KeyboardHost = ({ children }: { children: ReactNode }) => (
+  <KeyboardProvider>
+    {children}
+    <Toolbar />
+  </KeyboardProvider>
+);
+
 /** Number pads have no return key on iOS, so a toolbar offers Next and Done. */
-export function KeyboardHost({ children }: { children: ReactNode }) {
+function Toolbar() {
   const t = useT();
+  const offScreen = useKeyboardState(({ isVisible }) => !isVisible);
   return (
-    <KeyboardProvider>
-      {children}
-      <KeyboardToolbar>
-        <KeyboardToolbar.Prev />
-        <KeyboardToolbar.Next />
-        <KeyboardToolbar.Done text={t('common.done')} />
-      </KeyboardToolbar>
-    </KeyboardProvider>
+    <KeyboardToolbar aria-hidden={offScreen}>
+      <KeyboardToolbar.Prev />
+      <KeyboardToolbar.Next />
+      <KeyboardToolbar.Done text={t('common.done')} />
+    </KeyboardToolbar>
   );
 }
 

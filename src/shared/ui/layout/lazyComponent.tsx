@@ -1,4 +1,4 @@
-import { type ComponentType, useEffect, useState } from 'react';
+import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 
 import { WhenLoaded } from '../components/WhenLoaded';
 
@@ -8,20 +8,22 @@ import { WhenLoaded } from '../components/WhenLoaded';
  */
 export function lazyComponent<Props extends object>(
   importComponent: () => Promise<ComponentType<Props>>,
+  renderFailure?: (props: Props, retry: () => void) => ReactNode,
 ) {
   let ready: { Component: ComponentType<Props> } | undefined;
-  const preload = async () => (ready ??= { Component: await importComponent() });
+  const load = async () => (ready ??= { Component: await importComponent() });
 
   function Lazy(props: Props) {
     const [state, setState] = useState<NonNullable<typeof ready> | 'loading' | 'failed'>(
       ready ?? 'loading',
     );
     useEffect(() => {
-      if (state === 'loading') preload().then(setState, () => setState('failed'));
+      if (state === 'loading') load().then(setState, () => setState('failed'));
     }, [state]);
-    if (typeof state === 'string')
-      return <WhenLoaded status={state} onRetry={() => setState('loading')} />;
+    const retry = () => setState('loading');
+    if (state === 'failed' && renderFailure) return renderFailure(props, retry);
+    if (typeof state === 'string') return <WhenLoaded status={state} onRetry={retry} />;
     return <state.Component {...props} />;
   }
-  return Object.assign(Lazy, { preload });
+  return Lazy;
 }

@@ -1,7 +1,10 @@
-import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
-import { Modal } from 'react-native';
+import { createContext, type ReactNode, useContext, useLayoutEffect, useState } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 
-const CoverParent = createContext<((covered: boolean) => void) | undefined>(undefined);
+const CoverParent = createContext<((cover: ReactNode) => void) | undefined>(undefined);
+
+// Closing two nested Modals at once can leave one of them stuck on iOS.
+const SHARES_MODAL = Platform.OS === 'ios';
 
 interface Props {
   label: string;
@@ -10,14 +13,15 @@ interface Props {
   children: ReactNode;
 }
 
-/** Covers the whole screen, system bars included. On iOS a second one must be rendered inside the first. */
+/** Covers the whole screen, system bars included. Render a second one inside the first. */
 export function Overlay({ label, onDismiss, children }: Props) {
-  const [covered, setCovered] = useState(false);
+  const [cover, setCover] = useState<ReactNode>();
   const coverParent = useContext(CoverParent);
-  useEffect(() => {
-    coverParent?.(true);
-    return () => coverParent?.(false);
-  }, [coverParent]);
+  useLayoutEffect(() => {
+    coverParent?.(children);
+    return () => coverParent?.(undefined);
+  }, [coverParent, children]);
+  if (coverParent && SHARES_MODAL) return null;
 
   return (
     <Modal
@@ -26,10 +30,15 @@ export function Overlay({ label, onDismiss, children }: Props) {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
-      aria-hidden={covered}
+      aria-hidden={!!cover && Platform.OS === 'web'}
       onRequestClose={onDismiss}
     >
-      <CoverParent value={setCovered}>{children}</CoverParent>
+      <CoverParent value={setCover}>{children}</CoverParent>
+      {SHARES_MODAL && cover && (
+        <View aria-modal style={StyleSheet.absoluteFill}>
+          {cover}
+        </View>
+      )}
     </Modal>
   );
 }
