@@ -126,6 +126,8 @@ test('a draft keeps its meaning when the region changes', async ({ app }) => {
 test('the reference rate is offered, and each deal is held against it', async ({ app }) => {
   await app.open('/settings');
   await app.fill({ referenceAprPct: 5 });
+  await app.choose('unit', 'km');
+  await expect(app.field('referenceAprPct')).toHaveValue('5');
   await app.tab('Calculate');
   await app.button('Use your reference rate, 5.00%').click();
   await expect(app.field('aprPct')).toHaveValue('5');

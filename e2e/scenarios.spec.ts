@@ -61,6 +61,8 @@ test('check 7: a loan and a lease are compared, and the verdict credits the car'
   await expect(app.text('$46,398.60')).toBeVisible();
   await expect(app.result('loanNetCost')).toHaveText(/\$23,287\.\d\d/);
   await expect(app.result('verdict')).toHaveText(/^Buying costs \$1,268\.\d\d less/);
+  await app.fill({ carValue: '' });
+  await expect(app.result('verdict')).toBeHidden();
   await app.fill({ carValue: 18000 });
   await expect(app.result('verdict')).toHaveText(/^Leasing costs \$2,731\.\d\d less/);
 });

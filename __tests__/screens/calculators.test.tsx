@@ -80,6 +80,8 @@ test('the smallest money factor is accepted and shown', async () => {
 test('a cap cost below the residual names both amounts and the cause', async () => {
   await launchApp('/calculate/lease');
   await type({ ...LEASE, rebates: 7500, tradeValue: 9000 });
+  expect(screen.queryByTestId('error-residualPct')).toBeNull();
+  await wait(700);
   expect(result('payment')).toBeNull();
   expect(screen.getByTestId('error-residualPct')).toHaveTextContent(
     'The residual, $24,000.00, must be below the adjusted cap cost, $20,695.00. The cap cost was lowered by your cash down, rebates and your trade-in.',

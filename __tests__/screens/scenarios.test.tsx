@@ -147,3 +147,25 @@ test('a name must be there, and at most 120 characters', async () => {
   await launchApp('/scenarios');
   expect(await screen.findByText(`${'🚗'.repeat(113)} (copy)`)).toBeOnTheScreen();
 });
+
+test('while one field makes the deal impossible, edits to the others are still saved', async () => {
+  await putOnDevice(storedScenario(1));
+  await launchApp(DETAIL);
+  await type({ downPayment: 35000, aprPct: 3, termMonths: 36 });
+  await wait(500);
+  expect(await savedDeal()).toMatchObject({ downPayment: 5000, aprPct: 3, termMonths: 36 });
+});
+
+test('two quick deletions are undone together', async () => {
+  await putOnDevice(storedScenarios(3));
+  await launchApp('/scenarios');
+  for (const name of [/Deal 1/, /Deal 2/]) {
+    fireEvent(await screen.findByRole('link', { name }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'delete' },
+    });
+    await wait(5000);
+  }
+  expect(screen.getByText('Deleted 2 deals.')).toBeOnTheScreen();
+  await tap('Undo');
+  expect(screen.getAllByTestId('scenario-card')).toHaveLength(3);
+});

@@ -14,6 +14,7 @@ function install() {
     ...require('./memorySecureStore'),
     ...require('./network'),
     ...require('@/shared/lib/sync/syncService'),
+    ...require('@/shared/state/scenarios/deleteScenarios'),
     ...require('@/shared/state/scenarios/editScenario'),
     ...require('@/shared/state/scenarios/photoFiles'),
     ...require('@/shared/state/scenarios/scenarios'),

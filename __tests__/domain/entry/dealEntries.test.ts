@@ -103,3 +103,19 @@ test('a deal put back in a form reads as the same deal', () => {
   );
   expect(read(dealToEntries(input, US)).input).toEqual(input);
 });
+
+test('a side that can’t be converted brings no old figure back, and stays as typed', () => {
+  const invalid = flipToggle(lease({ moneyFactor: '0.025', aprPct: '4.32' }), 'apr');
+  expect(read(invalid).evaluation).toEqual({ status: 'incomplete', missing: ['aprPct'] });
+  expect(flipToggle(invalid, 'mf').texts.moneyFactor).toBe('0.025');
+
+  expect(
+    flipToggle(lease({ rateInput: 'apr', aprPct: '' }), 'mf').texts.moneyFactor,
+  ).toBeUndefined();
+
+  const noMsrp = flipToggle(
+    lease({ residualInput: 'amount', residualValue: '20000', msrp: '' }),
+    'pct',
+  );
+  expect(flipToggle(withText(noMsrp, 'msrp', '40000'), 'amount').texts.residualValue).toBe('20000');
+});

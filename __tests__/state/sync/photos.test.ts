@@ -118,7 +118,7 @@ test('a photo added to a deal that was deleted elsewhere returns if the deal is 
 test("the echo of this device's own deletion leaves the files for Undo", async () => {
   const id = await attach();
   await server.put([{ ...deal, removedPhotoIds: [uuid(1)] }]);
-  const undo = phone.run(app.deleteScenarios([deal.id]));
+  const { undo } = phone.run(app.deleteScenarios([deal.id]));
   await pass(5000);
   expect(phone.saved(deal.id).queued).toBe(false);
   expect(files()).toHaveLength(1);

@@ -9,6 +9,7 @@ import { DeskButtons } from '@/features/deal/desk/DeskButtons';
 import { AdBanner } from '@/features/plus/AdBanner';
 import { DEAL_TYPES, type DealType } from '@/shared/domain/deal/fields';
 import { useT } from '@/shared/lib/i18n/useT';
+import { useNothingBeneath } from '@/shared/lib/navigation';
 import { lastUsed } from '@/shared/state/settings';
 import { useAppSelector } from '@/shared/state/store';
 import { Button } from '@/shared/ui/components/Button';
@@ -23,6 +24,7 @@ function CalculatorScreen({ type }: { type: DealType }) {
   const t = useT();
   const editor = useDraftEditor(type);
   useCalculatorVisit(editor);
+  useNothingBeneath();
 
   return (
     <Screen
@@ -30,6 +32,7 @@ function CalculatorScreen({ type }: { type: DealType }) {
       title={t('tabs.calculate')}
       actions={
         <Segmented
+          snug
           name="type"
           maxFontSizeMultiplier={TITLE_BAR_TEXT_LIMIT}
           label={t('deal.type')}

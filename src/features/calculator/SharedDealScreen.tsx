@@ -4,15 +4,16 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useMemo, useState } from 'react';
 
 import { SaveButton } from '@/features/deal/actions/SaveButton';
-import { createDealEditor, type DealEditor, useDraftEditor } from '@/features/deal/dealEditor';
+import { useDealEditor, type DealEditor, useDraftEditor } from '@/features/deal/dealEditor';
 import { DealWorkspace } from '@/features/deal/DealWorkspace';
 import { DeskButtons } from '@/features/deal/desk/DeskButtons';
-import { openCalculator } from '@/features/deal/openCalculator';
 import { dealToEntries } from '@/shared/domain/deal/dealEntries';
 import { isBlank } from '@/shared/domain/entry/entries';
 import { decodeDeal, type SharedDeal } from '@/shared/domain/scenario/dealLink';
 import { useFormats } from '@/shared/lib/format/useFormats';
 import { useT } from '@/shared/lib/i18n/useT';
+import { selectRebateTax } from '@/shared/state/settings';
+import { useAppSelector } from '@/shared/state/store';
 import { BlankSlate } from '@/shared/ui/components/BlankSlate';
 import { Button } from '@/shared/ui/components/Button';
 import { Notice } from '@/shared/ui/components/Notice';
@@ -37,7 +38,7 @@ export function SharedDealScreen() {
           </BlankSlate>
         </Scroll>
       ) : (
-        <OpenedDeal {...shared} />
+        <OpenedDeal key={code} {...shared} />
       )}
     </Screen>
   );
@@ -45,8 +46,7 @@ export function SharedDealScreen() {
 
 function OpenedDeal({ name, input }: SharedDeal) {
   const t = useT();
-  const { context } = useFormats();
-  const editor = useMemo(() => createDealEditor(input, context), [input, context]);
+  const editor = useDealEditor(input);
   return (
     <DealWorkspace
       editor={editor}
@@ -66,12 +66,16 @@ function CopyToCalculator({ editor: { type, read } }: { editor: DealEditor }) {
   const t = useT();
   const { context } = useFormats();
   const draft = useDraftEditor(type).form;
+  const usualRebateTax = useAppSelector(selectRebateTax);
   const [warning, setWarning] = useState<string>();
 
   function copy() {
-    draft.update(() => dealToEntries(read().input, context));
+    const { input } = read();
+    // Left unset, the rebate rule goes on following Settings.
+    const rebateTax = input.rebateTax === usualRebateTax ? undefined : input.rebateTax;
+    draft.update(() => dealToEntries({ ...input, rebateTax }, context));
     setWarning(undefined);
-    openCalculator(type);
+    router.dismissTo(`/calculate/${type}`);
   }
 
   function ask() {

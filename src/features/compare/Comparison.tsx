@@ -14,6 +14,13 @@ export function Comparison({ deals }: { deals: NamedDeal[] }) {
   const t = useT();
   const { rows, mixedCurrencies, hasBiweekly } = compareDeals(deals);
   const pairs = leaseAndLoanPairs(deals);
+  // A deal's own row holds its payment already, and the monthly equivalent beside it.
+  const figuresOf = (index: number) =>
+    Object.fromEntries(
+      rows
+        .filter(({ name }) => name !== 'payment')
+        .map(({ name, cells }) => [name, cells[index]?.amount]),
+    );
   return (
     <>
       {mixedCurrencies && <Notice message={t('compare.mixedCurrencies')} />}
@@ -36,7 +43,7 @@ export function Comparison({ deals }: { deals: NamedDeal[] }) {
         onExport={() =>
           shareCsv(
             t('compare.fileTitle'),
-            deals.map(({ name, deal }) => dealRow(name, deal)),
+            deals.map(({ name, deal }, index) => ({ ...dealRow(name, deal), ...figuresOf(index) })),
           )
         }
       />

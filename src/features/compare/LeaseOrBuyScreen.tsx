@@ -1,5 +1,6 @@
+import { router } from 'expo-router';
+
 import { type DealEditor, useDealReading, useDraftEditor } from '@/features/deal/dealEditor';
-import { openCalculator } from '@/features/deal/openCalculator';
 import { useDealWords } from '@/features/deal/useDealWords';
 import { otherSideOf } from '@/shared/domain/deal/otherSide';
 import { isBlank, withValues } from '@/shared/domain/entry/entries';
@@ -49,10 +50,11 @@ function Side({ editor, other }: { editor: DealEditor; other: DealEditor }) {
   const obstacle = words.obstacle(reading);
   const { input: figures } = useDealReading(other);
   const canBorrow = isBlank(form.read()) && figures.price !== undefined;
+  const open = () => router.dismissTo(`/calculate/${type}`);
 
   function borrowFigures() {
     form.update((entries) => withValues(entries, otherSideOf(figures), form.rules));
-    openCalculator(type);
+    open();
   }
 
   return (
@@ -66,11 +68,7 @@ function Side({ editor, other }: { editor: DealEditor; other: DealEditor }) {
         />
       )}
       {obstacle && (
-        <Button
-          kind="secondary"
-          label={t(`compare.drafts.${type}.open`)}
-          onPress={() => openCalculator(type)}
-        />
+        <Button kind="secondary" label={t(`compare.drafts.${type}.open`)} onPress={open} />
       )}
     </Card>
   );

@@ -17,8 +17,8 @@ export function VerdictCard({ pair, named }: { pair: LeaseAndLoan<NamedDeal>; na
   const { currency } = pair.loan.deal;
   const { startingCarValue: carValue, differentCars, month } = leaseOrBuy(pair);
   const form = useLocalForm(VERDICT_RULES, { carValue }, currency);
-  const { values, problems } = useReading(form);
-  const verdict = leaseOrBuy(pair, values.carValue ?? 0);
+  const { values } = useReading(form);
+  const verdict = leaseOrBuy(pair, values.carValue);
 
   return (
     <Card accent dense testID="verdict" title={t('compare.verdict.after', { count: month })}>
@@ -27,7 +27,9 @@ export function VerdictCard({ pair, named }: { pair: LeaseAndLoan<NamedDeal>; na
           {t('compare.verdict.versus', { loan: pair.loan.name, lease: pair.lease.name })}
         </Text>
       )}
-      {!problems.carValue && (
+      {values.carValue === undefined ? (
+        <Text>{t('compare.verdict.needsValue')}</Text>
+      ) : (
         <>
           <Text testID="result-verdict" variant="heading">
             {t(`compare.verdict.${verdict.cheaper}`, {

@@ -1,4 +1,4 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo, useState, useSyncExternalStore } from 'react';
 
 import { type DealReading, dealToEntries, readDeal } from '@/shared/domain/deal/dealEntries';
 import {
@@ -12,6 +12,7 @@ import { emptyEntries, type FieldRules, type Reading } from '@/shared/domain/ent
 import type { EntryContext } from '@/shared/domain/entry/rules';
 import { oncePer } from '@/shared/domain/objects';
 import { createLocalForm, type Form } from '@/shared/lib/form/form';
+import { useFollowRegion } from '@/shared/lib/form/useLocalForm';
 import { useFormats } from '@/shared/lib/format/useFormats';
 import { requiredContext } from '@/shared/lib/requiredContext';
 import { createDraftForm, type DraftId } from '@/shared/state/drafts';
@@ -55,8 +56,7 @@ export function useDraftEditor(type: DealType): DealEditor {
   }, [store, context, type, rebateTax]);
 }
 
-/** A deal that keeps its own currency, unit and tax rules, whatever Settings say. */
-export function createDealEditor(input: DealInput, regional: EntryContext): DealEditor {
+function createDealEditor(input: DealInput, regional: EntryContext): DealEditor {
   const context = {
     ...regional,
     currency: withDefaults(input).currency,
@@ -66,6 +66,14 @@ export function createDealEditor(input: DealInput, regional: EntryContext): Deal
   return createEditor(input.type, form, (_, rules) =>
     createLocalForm(rules, emptyEntries(context)),
   );
+}
+
+/** A deal that keeps its own currency, unit and tax rules, whatever Settings say. */
+export function useDealEditor(initial: DealInput): DealEditor {
+  const { context } = useFormats();
+  const [editor] = useState(() => createDealEditor(initial, context));
+  useFollowRegion(editor.form);
+  return editor;
 }
 
 export const [EditorContext, useEditor] = requiredContext<DealEditor>('DealEditor');
@@ -80,3 +88,9 @@ export function useDealValue<T>(select: (reading: DealReading) => T): T {
 }
 
 export const useHasResult = () => useDealValue(({ evaluation }) => evaluation.status === 'ready');
+
+export function useSideForm(id: DraftId, rules: FieldRules): Form {
+  const form = useEditor().sideForm(id, rules);
+  useFollowRegion(form);
+  return form;
+}

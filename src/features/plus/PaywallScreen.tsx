@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { PAID_TOOLS } from '@/shared/domain/plus/policies';
 import { useT } from '@/shared/lib/i18n/useT';
+import { useGoBack } from '@/shared/lib/navigation';
 import { useServices } from '@/shared/lib/services/services';
 import { Button } from '@/shared/ui/components/Button';
 import { Icon } from '@/shared/ui/components/Icon';
@@ -11,7 +12,7 @@ import { NavyPanel } from '@/shared/ui/components/NavyPanel';
 import { Notice } from '@/shared/ui/components/Notice';
 import { Text } from '@/shared/ui/components/Text';
 import { Row } from '@/shared/ui/layout/Row';
-import { goBack, Screen } from '@/shared/ui/layout/Screen';
+import { Screen } from '@/shared/ui/layout/Screen';
 import { Scroll } from '@/shared/ui/layout/Scroll';
 import { space } from '@/shared/ui/theme';
 
@@ -26,11 +27,12 @@ export function PaywallScreen() {
   const navigation = useNavigation();
   const tool = PAID_TOOLS.find((name) => name === params.tool);
   const parent = tool ? '/tools' : '/';
+  const goBack = useGoBack(parent);
 
   function carryOn() {
     // A slow purchase can end after the user has closed this screen.
     if (!navigation.isFocused()) return;
-    goBack(parent);
+    goBack();
     if (tool) router.navigate(`/tools/${tool}`);
   }
 

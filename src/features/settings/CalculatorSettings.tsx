@@ -1,13 +1,14 @@
 import { useEffect } from 'react';
 
 import { ALL_CHOICES, APR } from '@/shared/domain/deal/fields';
+import { emptyEntries, validValues, withValues } from '@/shared/domain/entry/entries';
 import { rebateTaxOf } from '@/shared/domain/settings';
 import { FormContext } from '@/shared/lib/form/form';
 import { useLocalForm } from '@/shared/lib/form/useLocalForm';
 import { useT } from '@/shared/lib/i18n/useT';
 import { stopAll } from '@/shared/lib/signal';
 import { selectReferenceApr, settings } from '@/shared/state/settings';
-import { useAppStore } from '@/shared/state/store';
+import { useAppSelector, useAppStore } from '@/shared/state/store';
 import { Card } from '@/shared/ui/components/Card';
 import { ChoiceField } from '@/shared/ui/form/ChoiceField';
 import { NumberField } from '@/shared/ui/form/NumberField';
@@ -42,7 +43,15 @@ const RULES = { referenceAprPct: APR };
 function ReferenceRate() {
   const t = useT();
   const store = useAppStore();
-  const form = useLocalForm(RULES, settings.select(store.getState()));
+  const referenceAprPct = useAppSelector(selectReferenceApr);
+  const form = useLocalForm(RULES, { referenceAprPct });
+
+  // A restored backup can change it while this screen is open.
+  useEffect(() => {
+    const shown = validValues(form.read());
+    if (shown && shown.referenceAprPct !== referenceAprPct)
+      form.update(({ context }) => withValues(emptyEntries(context), { referenceAprPct }, RULES));
+  }, [form, referenceAprPct]);
 
   useEffect(() => {
     let beforeEdit = selectReferenceApr(store.getState());

@@ -4,12 +4,13 @@ import { useMemo, useState } from 'react';
 import { matcherFor, searchable } from '@/shared/domain/search';
 import { regionalSettings } from '@/shared/domain/settings';
 import { useT } from '@/shared/lib/i18n/useT';
+import { useGoBack } from '@/shared/lib/navigation';
 import { BlankSlate } from '@/shared/ui/components/BlankSlate';
 import { CheckMark } from '@/shared/ui/components/CheckMark';
 import { ListRow } from '@/shared/ui/components/ListRow';
 import { SearchField } from '@/shared/ui/form/SearchField';
 import { List } from '@/shared/ui/layout/List';
-import { goBack, Pinned, Screen } from '@/shared/ui/layout/Screen';
+import { Pinned, Screen } from '@/shared/ui/layout/Screen';
 
 import { CURRENCY_NAMES, REGION_NAMES } from './names';
 import { useSettings } from './useSettings';
@@ -47,6 +48,7 @@ interface Props {
 
 function Picker({ topic, names, current, onPick }: Props) {
   const t = useT();
+  const goBack = useGoBack('/settings');
   const [query, setQuery] = useState('');
   const choices = useMemo(
     () =>
@@ -87,7 +89,7 @@ function Picker({ topic, names, current, onPick }: Props) {
             trailing={<CheckMark checked={code === current} />}
             onPress={() => {
               if (code !== current) onPick(code);
-              goBack('/settings');
+              goBack();
             }}
           />
         )}

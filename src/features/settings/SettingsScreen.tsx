@@ -22,14 +22,14 @@ import { useSettings } from './useSettings';
 export function SettingsScreen() {
   const t = useT();
   const services = useServices();
-  const [{ theme, locale }, change] = useSettings();
+  const [{ theme }, change] = useSettings();
   return (
     <Screen title={t('tabs.settings')}>
       <Scroll>
         <SubscriptionCard />
         <SyncCard />
         <RegionSettings />
-        <CalculatorSettings key={locale} />
+        <CalculatorSettings />
         <Card title={t('settings.theme')}>
           <Segmented
             name="theme"

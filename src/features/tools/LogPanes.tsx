@@ -1,12 +1,13 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { List } from '@/shared/ui/layout/List';
+import { SideBySide, useTwoPanes } from '@/shared/ui/layout/Panes';
 import { Column } from '@/shared/ui/layout/Row';
 import { Pinned } from '@/shared/ui/layout/Screen';
 import { Scroll } from '@/shared/ui/layout/Scroll';
-import { size, space } from '@/shared/ui/theme';
+import { space } from '@/shared/ui/theme';
 
 interface Props<Item> extends FlashListProps<Item> {
   /** Always in view. */
@@ -23,7 +24,7 @@ export function LogPanes<Item>({ answer, summary, ...list }: Props<Item>) {
     setSeen({ length, additions: seen.additions + Number(length > seen.length) });
 
   const pinned = answer && <Pinned>{answer}</Pinned>;
-  if (useWindowDimensions().width < size.twoPanes) {
+  if (!useTwoPanes()) {
     return (
       <>
         {pinned}
@@ -36,21 +37,16 @@ export function LogPanes<Item>({ answer, summary, ...list }: Props<Item>) {
     );
   }
   return (
-    <View style={styles.panes}>
-      <View style={styles.pane}>
-        {pinned}
-        <Scroll>{summary}</Scroll>
-      </View>
-      <View style={[styles.pane, styles.second]}>
-        <List key={seen.additions} {...list} />
-      </View>
-    </View>
+    <SideBySide
+      first={
+        <>
+          {pinned}
+          <Scroll>{summary}</Scroll>
+        </>
+      }
+      second={<List key={seen.additions} {...list} />}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  header: { paddingBottom: space.md },
-  panes: { flex: 1, flexDirection: 'row' },
-  pane: { flex: 1 },
-  second: { marginLeft: -space.md },
-});
+const styles = StyleSheet.create({ header: { paddingBottom: space.md } });

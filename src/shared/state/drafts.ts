@@ -9,11 +9,12 @@ import {
   inContext,
 } from '@/shared/domain/entry/entries';
 import type { EntryContext } from '@/shared/domain/entry/rules';
+import { mapValues } from '@/shared/domain/objects';
 import { createForm, type Form } from '@/shared/lib/form/form';
 import { useFormats } from '@/shared/lib/format/useFormats';
 
 import { defineCollection } from './records/collection';
-import { type AppStore, useAppStore } from './store';
+import { type AppStore, type AppThunk, useAppStore } from './store';
 
 const DRAFT_IDS = [
   'loan',
@@ -49,7 +50,8 @@ export function createDraftForm(
       store.dispatch(drafts.saveSoon(id, { ...entries, updatedAt: new Date().toISOString() })),
     get() {
       const latest = drafts.selectById(store.getState(), id);
-      if (latest && latest !== stored) shown = inContext(latest, rules, context);
+      if (latest !== stored)
+        shown = latest ? inContext(latest, rules, context) : emptyEntries(context);
       stored = latest;
       return shown;
     },
@@ -62,3 +64,12 @@ export function useDraftForm(id: DraftId, rules: FieldRules): Form {
   const { context } = useFormats();
   return useMemo(() => createDraftForm(store, id, rules, context), [store, id, rules, context]);
 }
+
+/** Gives back the way to undo it. */
+export const clearDrafts =
+  (ids: readonly DraftId[]): AppThunk<() => void> =>
+  (dispatch, getState) => {
+    const before = Object.fromEntries(ids.map((id) => [id, drafts.selectById(getState(), id)]));
+    void dispatch(drafts.saveMany(mapValues(before, () => undefined)));
+    return () => void dispatch(drafts.saveMany(before));
+  };

@@ -30,8 +30,7 @@ export function SaveButton({ name }: { name?: string }) {
 
   async function save(chosenName: string) {
     const created = await dispatch(createScenario(chosenName, editor.read().input));
-    if (created.status === 'saved')
-      router.navigate(`/scenarios/${created.id}`, { withAnchor: true });
+    if (created.status === 'saved') router.navigate(`/scenarios/${created.id}`);
     if (created.status === 'limit') void limit.attempt();
     return created.status !== 'failed';
   }

@@ -12,14 +12,14 @@ import { Lines } from '@/shared/ui/charts';
 import { Card } from '@/shared/ui/components/Card';
 import { NumberField } from '@/shared/ui/form/NumberField';
 
-import { useEditor } from '../dealEditor';
+import { useSideForm } from '../dealEditor';
 import { useDealWords } from '../useDealWords';
 
 export function UnderwaterChart({ deal, result }: { deal: Deal; result: LoanResult }) {
   const t = useT();
   const formats = useFormats();
   const words = useDealWords();
-  const form = useEditor().sideForm('valueLoss', UNDERWATER_RULES);
+  const form = useSideForm('valueLoss', UNDERWATER_RULES);
   const { values, problems } = useReading(form);
   const { points, ranges, deepest } = underwaterOf(
     deal,

@@ -12,7 +12,7 @@ import { Text } from '@/shared/ui/components/Text';
 import { NumberField } from '@/shared/ui/form/NumberField';
 import { Pair } from '@/shared/ui/layout/Row';
 
-import { useDealReading, useEditor } from '../dealEditor';
+import { useDealReading, useEditor, useSideForm } from '../dealEditor';
 import { DealField } from '../form/DealField';
 import { useDealWords } from '../useDealWords';
 
@@ -23,7 +23,7 @@ export function Affordability({ onDone }: { onDone: () => void }) {
   const editor = useEditor();
   const { input, invalid } = useDealReading(editor);
   const [askedHere] = useState(() => neededToAfford(input));
-  const budgetForm = editor.sideForm('budget', AFFORD_RULES);
+  const budgetForm = useSideForm('budget', AFFORD_RULES);
   const { budget } = useReading(budgetForm).values;
   const blocking = invalid.filter((name) => name !== 'price');
   const outcome = budget && blocking.length === 0 ? affordablePrice(input, budget) : undefined;

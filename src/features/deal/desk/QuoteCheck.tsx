@@ -12,7 +12,7 @@ import { Notice } from '@/shared/ui/components/Notice';
 import { NumberField } from '@/shared/ui/form/NumberField';
 import { Pair, Row } from '@/shared/ui/layout/Row';
 
-import { useDealReading, useEditor } from '../dealEditor';
+import { useDealReading, useEditor, useSideForm } from '../dealEditor';
 import { DealField } from '../form/DealField';
 import { useDealWords } from '../useDealWords';
 import { QuoteFinding } from './QuoteFinding';
@@ -25,7 +25,7 @@ export function QuoteCheck({ onDone }: { onDone: () => void }) {
   const reading = useDealReading(editor);
   const { input, invalid } = reading;
   const [asksForTerm] = useState(input.termMonths === undefined);
-  const form = editor.sideForm(`${editor.type}Quote`, QUOTE_RULES);
+  const form = useSideForm(`${editor.type}Quote`, QUOTE_RULES);
   const { quotedPayment: payment, quotedDueAtSigning: dueAtSigning } =
     validValues(useReading(form)) ?? {};
   const check =

@@ -1,6 +1,9 @@
+import { useEffect, useState } from 'react';
+
 import type { DealProblem } from '@/shared/domain/deal/evaluate';
 import type { DealNumber } from '@/shared/domain/deal/fields';
 import { NumberField, type NumberFieldProps } from '@/shared/ui/form/NumberField';
+import { TYPING_PAUSE_MS } from '@/shared/ui/form/NumberInput';
 
 import { useDealValue, useEditor } from '../dealEditor';
 import { useDealWords } from '../useDealWords';
@@ -27,5 +30,13 @@ export function BlamedField({ problem, ...field }: Props & { problem: DealProble
       ? words.problem(evaluation.deal, evaluation).message
       : undefined,
   );
-  return <DealField {...field} error={error} />;
+  // A price passes through 3, 39 and 390 on its way to 39,000.
+  const [lasting, setLasting] = useState(false);
+  if (lasting && !error) setLasting(false);
+  useEffect(() => {
+    if (!error) return;
+    const timer = setTimeout(setLasting, TYPING_PAUSE_MS, true);
+    return () => clearTimeout(timer);
+  }, [error]);
+  return <DealField {...field} error={lasting ? error : undefined} />;
 }

@@ -50,6 +50,7 @@ function Toggle({ name }: { name: 'rateInput' | 'residualInput' }) {
   const { form } = useEditor();
   return (
     <Segmented<ToggleSide>
+      snug
       name={name}
       label={t(`deal.choices.${name}`)}
       values={ALL_CHOICES[name]}

@@ -18,11 +18,11 @@ import { ExportButton } from '@/shared/ui/components/ExportButton';
 import { Table, type TableRow } from '@/shared/ui/components/Table';
 import { Text } from '@/shared/ui/components/Text';
 
-import { useEditor } from '../dealEditor';
+import { useSideForm } from '../dealEditor';
 import { ExtraPaymentsCard } from './ExtraPaymentsCard';
 
 export function DealSchedule({ deal, result }: PricedDeal) {
-  const form = useEditor().sideForm('extraPayments', EXTRA_PAYMENT_RULES);
+  const form = useSideForm('extraPayments', EXTRA_PAYMENT_RULES);
   const reading = useReading(form);
   if (result.type === 'lease') return <ScheduleTable deal={deal} result={result} />;
   const extras = validValues(reading);

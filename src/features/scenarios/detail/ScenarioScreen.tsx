@@ -4,13 +4,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useState } from 'react';
 
 import { NameSheet } from '@/features/deal/actions/NameSheet';
-import { createDealEditor } from '@/features/deal/dealEditor';
+import { useDealEditor, useHasResult } from '@/features/deal/dealEditor';
 import { DealWorkspace } from '@/features/deal/DealWorkspace';
 import { DeskButtons } from '@/features/deal/desk/DeskButtons';
 import { AdBanner } from '@/features/plus/AdBanner';
 import type { Scenario } from '@/shared/domain/scenario/scenario';
-import { useFormats } from '@/shared/lib/format/useFormats';
 import { useT } from '@/shared/lib/i18n/useT';
+import { useNothingBeneath } from '@/shared/lib/navigation';
 import { useLoad } from '@/shared/state/records/useLoad';
 import { renameScenario } from '@/shared/state/scenarios/editScenario';
 import { scenarioData, selectScenario } from '@/shared/state/scenarios/scenarios';
@@ -18,6 +18,7 @@ import { useAppDispatch, useAppSelector, useAppStore } from '@/shared/state/stor
 import { BlankSlate } from '@/shared/ui/components/BlankSlate';
 import { Button } from '@/shared/ui/components/Button';
 import { IconButton } from '@/shared/ui/components/IconButton';
+import { Notice } from '@/shared/ui/components/Notice';
 import { WhenLoaded } from '@/shared/ui/components/WhenLoaded';
 import { Screen } from '@/shared/ui/layout/Screen';
 import { Scroll } from '@/shared/ui/layout/Scroll';
@@ -28,10 +29,10 @@ import { PhotoStrip } from '../photos/PhotoStrip';
 
 export function ScenarioScreen() {
   const t = useT();
-  const { context } = useFormats();
   const id = String(useLocalSearchParams().id);
   const loading = useLoad(scenarioData);
   const scenario = useAppSelector((state) => selectScenario(state, id));
+  useNothingBeneath('index');
 
   return (
     <Screen
@@ -42,7 +43,7 @@ export function ScenarioScreen() {
     >
       <WhenLoaded {...loading}>
         {scenario ? (
-          <EditableScenario key={id + context.decimalMark} scenario={scenario} />
+          <EditableScenario key={id} scenario={scenario} />
         ) : (
           <Scroll>
             <BlankSlate
@@ -64,17 +65,22 @@ export function ScenarioScreen() {
 
 function EditableScenario({ scenario }: { scenario: Scenario }) {
   const store = useAppStore();
-  const { context } = useFormats();
-  const [editor] = useState(() => createDealEditor(scenario, context));
+  const editor = useDealEditor(scenario);
   useEffect(() => keepInStep(store, scenario.id, editor), [store, scenario.id, editor]);
 
   return (
     <DealWorkspace editor={editor} aboveForm={<PhotoStrip scenario={scenario} />}>
+      <UnsavedNotice />
       <DeskButtons />
       <ScenarioActions scenario={scenario} />
       <AdBanner placement="scenario" />
     </DealWorkspace>
   );
+}
+
+function UnsavedNotice() {
+  const t = useT();
+  return !useHasResult() && <Notice message={t('scenarios.keepsEarlier')} />;
 }
 
 function Rename({ scenario: { id, name } }: { scenario: Scenario }) {

@@ -15,11 +15,14 @@ const fingerprint = (input?: DealInput) => input && JSON.stringify(withDefaults(
 function savableDeal(
   { input, invalid, evaluation }: DealReading,
   beforeEdit: DealInput,
+  editedField = '',
 ): DealInput {
   if (evaluation.status === 'ready') return input;
   const mended = { ...input };
   for (const name of [...invalid, ...missingFields(input)]) mended[name] = beforeEdit[name];
-  return evaluateDeal(mended).status === 'ready' ? mended : beforeEdit;
+  // Where another field makes the deal impossible, this edit still counts.
+  const thisEditOnly = { ...beforeEdit, [editedField]: mended[editedField as keyof DealInput] };
+  return [mended, thisEditOnly].find((deal) => evaluateDeal(deal).status === 'ready') ?? beforeEdit;
 }
 
 /** Saves the editor's changes to a scenario, and shows changes that sync brings. Returns how to stop. */
@@ -46,7 +49,7 @@ export function keepInStep(store: AppStore, id: string, { form, read }: DealEdit
     const field = Object.keys(latest).find((name) => latest[name] !== texts[name]);
     if (field !== editedField) beforeEdit = savable;
     [texts, editedField] = [latest, field];
-    savable = savableDeal(read(), beforeEdit);
+    savable = savableDeal(read(), beforeEdit, field);
     clearTimeout(timer);
     timer = setTimeout(save, AUTOSAVE_DELAY_MS);
   }

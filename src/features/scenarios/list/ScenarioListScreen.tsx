@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState } from 'react';
 
 import { useT } from '@/shared/lib/i18n/useT';
+import { useAndroidBack } from '@/shared/lib/navigation';
 import { useLoad } from '@/shared/state/records/useLoad';
 import { scenarioData, selectScenarios } from '@/shared/state/scenarios/scenarios';
 import { useAppSelector } from '@/shared/state/store';
@@ -34,6 +35,8 @@ export function ScenarioListScreen() {
     [],
   );
   const selected = selectedIds?.flatMap((id) => saved.find((scenario) => scenario.id === id) ?? []);
+  const stopSelecting = useCallback(() => setSelectedIds(undefined), []);
+  useAndroidBack(selected && stopSelecting);
 
   const actions = (
     <>
@@ -61,9 +64,7 @@ export function ScenarioListScreen() {
         {saved.length > 0 ? (
           <>
             <ScenarioList scenarios={saved} selectedIds={selectedIds} onToggle={toggle} />
-            {selected && (
-              <SelectionBar selected={selected} onDone={() => setSelectedIds(undefined)} />
-            )}
+            {selected && <SelectionBar selected={selected} onDone={stopSelecting} />}
           </>
         ) : (
           <Scroll refreshControl={refreshControl}>

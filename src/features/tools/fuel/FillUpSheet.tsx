@@ -92,6 +92,7 @@ export function FillUpSheet({ saved, onClose }: { saved?: FillUp; onClose: () =>
           max={today}
           onChange={choose('date')}
         />
+        {!saved && <VolumeUnitChoice />}
         <Pair>
           <NumberField
             name="odometer"
@@ -115,7 +116,6 @@ export function FillUpSheet({ saved, onClose }: { saved?: FillUp; onClose: () =>
           }
         />
       </FormContext>
-      {!saved && <VolumeUnitChoice />}
       <ChoiceField<`${boolean}`>
         name="fullTank"
         label={t('fillUps.fields.fullTank')}

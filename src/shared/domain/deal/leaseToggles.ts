@@ -40,13 +40,20 @@ export type ToggleSide = keyof typeof SIDES;
 
 const inputOf = (entries: Entries) => readDeal(readEntries(entries, RULES), 'lease').input;
 
-/** Carries the figure over to the other side. Text there that already means the same stays as typed. */
+const OTHER_SIDE = { mf: 'apr', apr: 'mf', amount: 'pct', pct: 'amount' } as const;
+
+/**
+ * Carries the figure over to the other side, or leaves that side unset if there is none to carry.
+ * Text there stays as typed if it means the same, or if the side being left was never touched.
+ */
 export function flipToggle(entries: Entries, side: ToggleSide): Entries {
   const { toggle, field, measure, from } = SIDES[side];
   const before = inputOf(entries);
   const flipped = withText(entries, toggle, side);
   const figure = measure(before);
-  if (figure === measure(inputOf(flipped))) return flipped;
+  const left = SIDES[OTHER_SIDE[side]].field;
+  const untouched = entries.texts[left] === undefined || entries.exact[left] !== undefined;
+  if (figure === undefined ? untouched : figure === measure(inputOf(flipped))) return flipped;
   const carried = figure === undefined ? undefined : from(figure, before.msrp);
-  return withValues(flipped, { [field]: carried }, RULES);
+  return withValues(withText(flipped, field, undefined), { [field]: carried }, RULES);
 }

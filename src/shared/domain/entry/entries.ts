@@ -71,7 +71,7 @@ export function editableText(value: number, kind: NumberKind, context: EntryCont
     .replace('.', context.decimalMark);
 }
 
-export const withText = (entries: Entries, name: string, text: string): Entries => ({
+export const withText = (entries: Entries, name: string, text: string | undefined): Entries => ({
   context: entries.context,
   texts: { ...entries.texts, [name]: text },
   exact: { ...entries.exact, [name]: undefined },

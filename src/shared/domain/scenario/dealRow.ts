@@ -36,8 +36,8 @@ function resultsOf(input: DealInput) {
   const evaluation = evaluateDeal(input);
   if (evaluation.status !== 'ready') return {};
   if (evaluation.result.type === 'loan') return evaluation.result;
-  const { signing, upFront, ...figures } = evaluation.result;
-  return { ...figures, taxAtSigning: signing.tax, dueAtSigning: upFront };
+  const { signing, ...figures } = evaluation.result;
+  return { ...figures, taxAtSigning: signing.tax, dueAtSigning: figures.upFront };
 }
 
 /** Every input and result of a deal, as one row of a spreadsheet. */

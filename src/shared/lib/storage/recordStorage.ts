@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { decodeRecord, encodeRecord, type RecordFormat } from '@/shared/domain/recordFormat';
 
+import { watchOtherTabs } from './otherTabs';
+
 const PREFIX = 'tallylane.v1.';
 const SET_ASIDE = 'tallylane.unreadable.';
 
@@ -59,6 +61,17 @@ export function createRecordStorage() {
         await setAside(key).catch(() => undefined);
       }
       return { records, unreadable };
+    },
+
+    /** Passes on what another browser tab writes, so that this one doesn't later write over it. */
+    watch<T>(format: RecordFormat<T>, listener: (id: string, record: T | undefined) => void) {
+      const prefix = keyOf(format.name, '');
+      watchOtherTabs((key, text) => {
+        if (!key.startsWith(prefix)) return;
+        const record = text === null ? undefined : decodeRecord(format, text);
+        if (text !== null && record === undefined) stillInPlace.add(key);
+        else listener(key.slice(prefix.length), record);
+      });
     },
 
     /** Writes a record, or removes it when given undefined. */

@@ -34,6 +34,9 @@ export function defineCollection<T>(format: RecordFormat<T>, ids?: readonly stri
         storage.read(format, ids).then(
           (found) => {
             dispatch(loaded({ name, ...found }));
+            storage.watch(format, (id, record) =>
+              dispatch(changed({ name, changes: { [id]: record } })),
+            );
             return true;
           },
           () => {

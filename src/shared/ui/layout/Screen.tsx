@@ -1,4 +1,4 @@
-import { type Href, router, useIsFocused } from 'expo-router';
+import { type Href, useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -6,15 +6,16 @@ import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useT } from '@/shared/lib/i18n/useT';
+import { useGoBack } from '@/shared/lib/navigation';
 
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { makeStyles, size, space } from '../theme';
 
-export const goBack = (fallback: Href) =>
-  router.canGoBack() ? router.back() : router.replace(fallback);
-
 export const TITLE_BAR_TEXT_LIMIT = 1.25;
+
+/** A browser would let the Tab key wander into the screens behind the current one, so they are hidden. */
+export const useIsHiddenPage = () => !useIsFocused() && Platform.OS === 'web';
 
 interface Props {
   title: string;
@@ -32,9 +33,9 @@ interface Props {
 export function Screen({ title, parent, modal, wide, actions, children }: Props) {
   const t = useT();
   const styles = useStyles();
+  const goBack = useGoBack(parent ?? '/');
   const { top, left, right, bottom } = useSafeAreaInsets();
-  // A browser would let the Tab key wander into the screens behind this one.
-  const hidden = !useIsFocused() && Platform.OS === 'web';
+  const hidden = useIsHiddenPage();
   const insets = {
     paddingTop: top,
     paddingLeft: left,
@@ -50,7 +51,7 @@ export function Screen({ title, parent, modal, wide, actions, children }: Props)
             <IconButton
               icon={modal ? X : ChevronLeft}
               label={t(modal ? 'common.close' : 'common.back')}
-              onPress={() => goBack(parent)}
+              onPress={goBack}
             />
           )}
           <Text
@@ -86,8 +87,9 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    minHeight: size.header,
-    paddingVertical: space.sm,
+    minHeight: size.header - space.xs,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
   },
   tabHeader: {
     flexWrap: 'wrap',
@@ -97,6 +99,11 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   pushedHeader: { paddingHorizontal: space.sm },
   actions: { flexDirection: 'row', alignItems: 'center', minWidth: size.target },
-  pinned: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  pinned: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+  },
   pinnedBottom: { paddingTop: space.sm },
 }));

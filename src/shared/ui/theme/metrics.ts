@@ -23,6 +23,7 @@ export const size = {
   field: 120,
   phone: 375,
   dialog: 420,
+  shortestTablet: 560,
   column: 640,
   twoPanes: 740,
   page: 1120,

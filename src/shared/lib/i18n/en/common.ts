@@ -30,7 +30,10 @@ export const common = {
     dismiss: 'Dismiss',
     done: 'Done',
     exportCsv: 'Export CSV',
-    loadFailed: { title: 'This couldn’t be opened', message: 'Nothing was changed or lost.' },
+    loadFailed: {
+      title: 'This couldn’t be opened',
+      message: 'Nothing was changed or lost. In a browser, check your connection.',
+    },
     loading: 'Loading',
     months_one: '{{count}} month',
     months_other: '{{count}} months',

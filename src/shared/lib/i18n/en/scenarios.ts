@@ -26,6 +26,7 @@ export const scenarios = {
       title: 'Delete this deal?',
       message: '“{{name}}” and its photos will be deleted.',
     },
+    keepsEarlier: 'Until that field is put right, the saved deal keeps its earlier value.',
     rename: 'Rename',
     duplicate: 'Duplicate',
     copySuffix: ' (copy)',
@@ -92,6 +93,7 @@ export const scenarios = {
       loanNet: 'Loan, less the car you own',
       working: 'By then you have paid {{paid}} and still owe {{owed}}.',
       carValue: 'What the car will be worth',
+      needsValue: 'Enter the car’s value to get a verdict.',
       sameCar: 'It starts as the lease’s residual.',
       differentCars:
         'These look like different cars, so it starts at the same share of the price as the residual. Repairs aren’t counted.',

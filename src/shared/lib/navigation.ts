@@ -1,0 +1,40 @@
+import { type Href, router, useFocusEffect, useNavigation } from 'expo-router';
+import { useCallback } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Goes one step back in this screen's own stack, or to `parent` if a link opened it. */
+export function useGoBack(parent: Href): () => void {
+  const navigation = useNavigation();
+  return () => (navigation.getState()?.index ? navigation.goBack() : router.replace(parent));
+}
+
+/** For a screen that other tabs lead to: clears what has piled up beneath it, down to the tab's `home`. */
+export function useNothingBeneath(home?: 'index') {
+  const navigation = useNavigation();
+  useFocusEffect(
+    useCallback(() => {
+      const state = navigation.getState();
+      const own = state?.routes.at(-1);
+      if (!state || !own) return;
+      const routes = home
+        ? [state.routes.find(({ name }) => name === home) ?? { name: home }, own]
+        : [own];
+      if (routes.every((route, index) => route === state.routes[index])) return;
+      navigation.dispatch({ type: 'RESET', payload: { index: routes.length - 1, routes } });
+    }, [navigation, home]),
+  );
+}
+
+/** While a handler is given, Android's back button calls it and stays on the screen. */
+export function useAndroidBack(handler: (() => void) | undefined) {
+  useFocusEffect(
+    useCallback(() => {
+      if (!handler || Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        handler();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [handler]),
+  );
+}
