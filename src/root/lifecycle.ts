@@ -1,4 +1,5 @@
 import { watchForeground } from '@/shared/lib/device/foreground';
+import { stopAll } from '@/shared/lib/signal';
 import { drafts } from '@/shared/state/drafts';
 import { checkEntitlement, entitlementCache } from '@/shared/state/plus/entitlement';
 import { flushWrites, loadedTogether } from '@/shared/state/records/collection';
@@ -27,8 +28,6 @@ export function runWhileOpen(store: AppStore): () => void {
     stops.push(startBackgroundWork(store));
   }, AFTER_LAUNCH_MS);
 
-  return () => {
-    clearTimeout(timer);
-    stops.forEach((stop) => stop());
-  };
+  stops.push(() => clearTimeout(timer));
+  return stopAll(stops);
 }

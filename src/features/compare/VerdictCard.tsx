@@ -1,4 +1,9 @@
-import { type LeaseAndLoan, leaseOrBuy, VERDICT_RULES } from '@/shared/domain/analysis/leaseOrBuy';
+import {
+  estimateCarValue,
+  type LeaseAndLoan,
+  leaseOrBuy,
+  VERDICT_RULES,
+} from '@/shared/domain/analysis/leaseOrBuy';
 import { FormContext, useReading } from '@/shared/lib/form/form';
 import { useLocalForm } from '@/shared/lib/form/useLocalForm';
 import { useFormats } from '@/shared/lib/format/useFormats';
@@ -15,13 +20,18 @@ export function VerdictCard({ pair, named }: { pair: LeaseAndLoan<NamedDeal>; na
   const t = useT();
   const { money } = useFormats();
   const { currency } = pair.loan.deal;
-  const { startingCarValue: carValue, differentCars, month } = leaseOrBuy(pair);
+  const { startingCarValue: carValue, differentCars } = estimateCarValue(pair);
   const form = useLocalForm(VERDICT_RULES, { carValue }, currency);
   const { values } = useReading(form);
   const verdict = leaseOrBuy(pair, values.carValue);
 
   return (
-    <Card accent dense testID="verdict" title={t('compare.verdict.after', { count: month })}>
+    <Card
+      accent
+      dense
+      testID="verdict"
+      title={t('compare.verdict.after', { count: verdict.month })}
+    >
       {named && (
         <Text variant="label">
           {t('compare.verdict.versus', { loan: pair.loan.name, lease: pair.lease.name })}

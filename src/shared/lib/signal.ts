@@ -1,11 +1,11 @@
-export type Signal = ReturnType<typeof createSignal>;
+export type Signal = ReturnType<typeof createSignal<void>>;
 
-/** An event with no payload. */
-export function createSignal() {
-  const listeners = new Set<() => void>();
+/** An event, and the value that comes with it, if any. */
+export function createSignal<Value = void>() {
+  const listeners = new Set<(value: Value) => void>();
   return {
-    emit: () => listeners.forEach((listener) => listener()),
-    subscribe(listener: () => void): () => void {
+    emit: (value: Value) => listeners.forEach((listener) => listener(value)),
+    subscribe(listener: (value: Value) => void): () => void {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },

@@ -45,7 +45,7 @@ export function leaseAndLoanPairs<T extends PricedDeal>(deals: T[]): LeaseAndLoa
   );
 }
 
-function estimateCarValue({ lease, loan }: LeaseAndLoan) {
+export function estimateCarValue({ lease, loan }: LeaseAndLoan) {
   const { price, currency } = loan.deal;
   const { residual } = lease.result;
   const allowed = percentOf(Math.max(price, lease.deal.price), SAME_CAR_WITHIN_PCT);

@@ -7,36 +7,28 @@ export const stampAfter = (previous: string | undefined, now: number): string =>
 
 const CLEARED = Object.fromEntries(DEAL_FIELDS.map((name) => [name, undefined]));
 
+/** Every scenario carries these, whether or not they were filled in. */
+const ALWAYS_STORED = [
+  'downPayment',
+  'tradeValue',
+  'amountOwed',
+  'rebates',
+  'dealerFees',
+  'bankFee',
+  'taxRatePct',
+  'residualInput',
+] as const;
+
 /** Replaces the deal in a record. Fields that this version doesn't know stay. */
 export function withDeal(record: Omit<Scenario, 'type'>, input: DealInput): Scenario {
-  const {
-    downPayment,
-    tradeValue,
-    amountOwed,
-    rebates,
-    dealerFees,
-    bankFee,
-    taxRatePct,
-    rateInput,
-    residualInput,
-  } = withDefaults(input);
-  // Every scenario carries these, whether or not they were filled in.
-  const always = {
-    downPayment,
-    tradeValue,
-    amountOwed,
-    rebates,
-    dealerFees,
-    bankFee,
-    taxRatePct,
-    residualInput,
-  };
+  const deal = withDefaults(input);
+  const always = Object.fromEntries(ALWAYS_STORED.map((name) => [name, deal[name]]));
   return {
     ...record,
     ...CLEARED,
     ...input,
     ...always,
-    rateInput: input.type === 'loan' ? 'apr' : rateInput,
+    rateInput: input.type === 'loan' ? 'apr' : deal.rateInput,
   };
 }
 

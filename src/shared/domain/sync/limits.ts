@@ -1,7 +1,8 @@
+import { DAY_MS } from '../time';
+
 const KB = 1024;
 const MB = 1024 * KB;
 const MINUTE = 60_000;
-const DAY = 24 * 60 * MINUTE;
 
 export const SYNC_LIMITS = {
   /** Changes in a call, and records in a reply. */
@@ -16,7 +17,7 @@ export const SYNC_LIMITS = {
   stampAheadMs: MINUTE,
   photoBytes: 5 * MB,
   accountPhotoBytes: 500 * MB,
-  photoKeepMs: 30 * DAY,
+  photoKeepMs: 30 * DAY_MS,
 };
 
 export const SIGN_IN_LIMITS = {
@@ -25,7 +26,7 @@ export const SIGN_IN_LIMITS = {
   codeTries: 5,
   codesPerWindow: 5,
   codeWindowMs: 60 * MINUTE,
-  tokenIdleMs: 180 * DAY,
+  tokenIdleMs: 180 * DAY_MS,
 };
 
 export const describeSize = (bytes: number) =>

@@ -6,6 +6,7 @@ import {
   recordingSchema,
 } from '@/shared/domain/trips/recording';
 
+import { createSignal } from '../signal';
 import { createRecordStorage } from '../storage/recordStorage';
 import { takingTurns } from '../takingTurns';
 import { tripPoints } from './tripPoints';
@@ -13,11 +14,9 @@ import { tripPoints } from './tripPoints';
 export const RECORDING_FORMAT = { name: 'recording', schema: recordingSchema };
 export const RECORDING_ID = 'current';
 
-type Listener = (recording: Recording | undefined) => void;
-
 const storage = createRecordStorage();
 const inTurn = takingTurns();
-const listeners = new Set<Listener>();
+const changed = createSignal<Recording | undefined>();
 
 /** What has yet to be written. After a failed write, the trip carries on from here. */
 let unsaved: { recording: Recording; points: TripPoint[] } | undefined;
@@ -37,7 +36,7 @@ async function flush() {
 async function replace(recording: Recording | undefined) {
   await flush();
   await storage.write(RECORDING_FORMAT, RECORDING_ID, recording);
-  listeners.forEach((listener) => listener(recording));
+  changed.emit(recording);
 }
 
 /**
@@ -66,7 +65,7 @@ export const recorder = {
       unsaved = { recording, points: unsaved?.points ?? [] };
       unsaved.points.push(...points);
       await flush().catch(() => undefined);
-      listeners.forEach((listener) => listener(recording));
+      changed.emit(recording);
       return recording;
     }),
 
@@ -75,8 +74,5 @@ export const recorder = {
       if ((await read())?.id === id) await replace(undefined);
     }),
 
-  subscribe(listener: Listener): () => void {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  },
+  subscribe: changed.subscribe,
 };
